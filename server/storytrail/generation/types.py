@@ -5,6 +5,7 @@ from enum import StrEnum
 from pydantic import BaseModel, ConfigDict, Field
 
 from storytrail.core.enums import HeroPronoun, Language, StoryValue, Theme
+from storytrail.leveling.estimate import TextMeasurement
 
 MAX_PRACTICE_WORDS_PER_REQUEST = 8
 MAX_REQUIRED_WORDS_PER_NODE = 2
@@ -39,13 +40,6 @@ class RejectionReason(StrEnum):
     MODERATION = "moderation"
     LEVEL = "level"
     MISSING_PRACTICE_WORD = "missing_practice_word"
-
-
-class TextMeasurement(FrozenModel):
-    word_count: int
-    words_per_sentence: float
-    mean_zipf: float
-    lexile: int
 
 
 class Rejection(FrozenModel):
