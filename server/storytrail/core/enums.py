@@ -34,3 +34,21 @@ class HeroPronoun(StrEnum):
     SHE = "she"
     HE = "he"
     THEY = "they"
+
+
+class Plan(StrEnum):
+    INDIVIDUAL = "individual"
+    FAMILY = "family"
+
+
+class SubscriptionStatus(StrEnum):
+    TRIALING = "trialing"
+    ACTIVE = "active"
+    PAST_DUE = "past_due"
+    CANCELED = "canceled"
+    EXPIRED = "expired"
+
+
+class Store(StrEnum):
+    APP_STORE = "app_store"
+    GOOGLE_PLAY = "google_play"

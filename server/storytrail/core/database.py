@@ -1,0 +1,41 @@
+"""The connection pool, and the two kinds of database session that services open."""
+
+from contextlib import AbstractAsyncContextManager
+
+from sqlalchemy import URL, make_url
+from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from storytrail.core.settings import DatabaseSettings
+
+
+def build_driver_url(database_url: str) -> URL:
+    """Select the psycopg driver for a plain postgresql:// or postgres:// address."""
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+class Database:
+    def __init__(self, settings: DatabaseSettings) -> None:
+        self.engine = create_async_engine(
+            build_driver_url(settings.database_url),
+            pool_size=settings.database_pool_size,
+            max_overflow=0,
+            hide_parameters=True,
+        )
+        self._transaction_sessions = async_sessionmaker(
+            self.engine, class_=AsyncSession, expire_on_commit=False
+        )
+        self._read_sessions = async_sessionmaker(
+            self.engine.execution_options(isolation_level="AUTOCOMMIT"), class_=AsyncSession
+        )
+
+    def begin(self) -> AbstractAsyncContextManager[AsyncSession]:
+        """Open a transaction that commits when the block ends and rolls back on an exception."""
+        return self._transaction_sessions.begin()
+
+    def read(self) -> AsyncSession:
+        """Open a session for queries only. It saves the BEGIN and ROLLBACK round trips."""
+        return self._read_sessions()
+
+    async def close(self) -> None:
+        await self.engine.dispose()

@@ -1,0 +1,18 @@
+"""Settings that every process needs. Each adapter declares its own beside its code."""
+
+from pydantic import Field, SecretStr
+from pydantic_settings import BaseSettings
+
+
+class DatabaseSettings(BaseSettings):
+    database_url: str
+    database_pool_size: int = Field(default=10, ge=1)
+
+
+class Settings(DatabaseSettings):
+    redis_url: str
+    jwt_secret: SecretStr = Field(min_length=32)
+    # The app gives up after 30 s, so generation must answer sooner.
+    generation_timeout_seconds: float = Field(default=27, gt=0)
+    code_requests_per_ip: int = Field(default=30, ge=1)
+    worker_max_jobs: int = Field(default=300, ge=1)

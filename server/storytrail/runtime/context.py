@@ -1,0 +1,45 @@
+"""What an entry point hands to routers, services and jobs."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from typing import Annotated
+
+from fastapi import Depends
+from starlette.requests import HTTPConnection
+
+from storytrail.core.database import Database
+from storytrail.core.settings import Settings
+from storytrail.generation.generator import NodeGenerator
+from storytrail.runtime.account_protocols import FileStorage, Mailer, PurchaseVerifier
+from storytrail.runtime.protocols import Clock, EventBus, JobQueue
+
+
+@dataclass(frozen=True, kw_only=True)
+class Adapters:
+    clock: Clock
+    generator: NodeGenerator
+    job_queue: JobQueue
+    event_bus: EventBus
+    mailer: Mailer
+    generate_sign_in_code: Callable[[], str]
+    purchase_verifier: PurchaseVerifier
+    file_storage: FileStorage
+
+
+@dataclass(frozen=True)
+class Context:
+    settings: Settings
+    adapters: Adapters
+    database: Database
+
+    @property
+    def clock(self) -> Clock:
+        return self.adapters.clock
+
+
+async def get_context(connection: HTTPConnection) -> Context:
+    context: Context = connection.app.state.context
+    return context
+
+
+ContextDep = Annotated[Context, Depends(get_context)]

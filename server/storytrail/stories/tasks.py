@@ -1,0 +1,3 @@
+from storytrail.runtime.jobs import Job
+
+JOBS: list[Job] = []

@@ -1,0 +1,10 @@
+class FakeMailer:
+    pass
+
+
+class FakePurchaseVerifier:
+    pass
+
+
+class FakeFileStorage:
+    pass
