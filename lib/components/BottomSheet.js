@@ -1,6 +1,6 @@
 import { Overlay } from '@rneui/themed'
 import { useEffect } from 'react'
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors } from '../constants/colors'
@@ -24,25 +24,22 @@ export const BottomSheet = ({ isVisible, onClose, backgroundColor = colors.surfa
 
   return (
     <Overlay fullScreen statusBarTranslucent navigationBarTranslucent animationType='fade' isVisible={isVisible} onBackdropPress={onClose}>
-      <KeyboardAvoidingView behavior='padding' style={styles.container}>
-        <Pressable testID='sheet-scrim' accessible={false} tabIndex={-1} onPress={onClose} style={[styles.scrim, { minHeight: insets.top + spacing.xl }]} />
-        <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, { backgroundColor }, slideStyle]}>
-          <View style={styles.handle} />
-          <ScrollView
-            keyboardShouldPersistTaps='handled'
-            alwaysBounceVertical={false}
-            contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.md) }, style]}
-          >
-            {children}
-          </ScrollView>
-        </Animated.View>
-      </KeyboardAvoidingView>
+      <Pressable testID='sheet-scrim' accessible={false} tabIndex={-1} onPress={onClose} style={[styles.scrim, { minHeight: insets.top + spacing.xl }]} />
+      <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, { backgroundColor }, slideStyle]}>
+        <View style={styles.handle} />
+        <ScrollView
+          keyboardShouldPersistTaps='handled'
+          alwaysBounceVertical={false}
+          contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.md) }, style]}
+        >
+          {children}
+        </ScrollView>
+      </Animated.View>
     </Overlay>
   )
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
   scrim: { flexGrow: 1 },
   sheet: { ...contentColumn, flexShrink: 1, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   handle: { alignSelf: 'center', width: 44, height: 5, marginVertical: 10, borderRadius: radii.pill, backgroundColor: '#7F8BA066' },

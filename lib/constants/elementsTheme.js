@@ -55,6 +55,7 @@ export const elementsTheme = createTheme({
       containerStyle: { minHeight: 66, gap: spacing.sm, padding: 0, paddingVertical: 10, backgroundColor: colors.transparent }
     },
     Overlay: {
+      pressableProps: { accessible: false, tabIndex: -1 },
       backdropStyle: { backgroundColor: colors.scrim },
       overlayStyle: { padding: 0, backgroundColor: colors.transparent, elevation: 0 }
     },
