@@ -1,0 +1,4 @@
+export * from './factories'
+export * from './fakeServer'
+export * from './fakeServices'
+export * from './render'

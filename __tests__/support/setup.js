@@ -1,0 +1,30 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { timeoutManager } from '@tanstack/react-query'
+import { configure } from '@testing-library/react-native'
+
+jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest/async-storage-mock'))
+jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'))
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'))
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }))
+jest.mock('expo-localization', () => ({
+  getLocales: jest.fn(() => [{ languageTag: 'en-US', languageCode: 'en' }]),
+  getCalendars: jest.fn(() => [{ timeZone: 'Europe/Berlin' }])
+}))
+
+// The first render of a test file also loads modules lazily.
+configure({ asyncUtilTimeout: 10_000 })
+
+// React Query's garbage collection timers would keep the process alive for minutes.
+timeoutManager.setTimeoutProvider({
+  setTimeout (callback, delay) {
+    const timer = setTimeout(callback, delay)
+    timer.unref?.()
+    return timer
+  },
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay),
+  clearInterval: timer => clearInterval(timer)
+})
+
+beforeEach(() => AsyncStorage.clear())

@@ -1,0 +1,23 @@
+// Packages that publish untranspiled source or only ES modules.
+const TRANSFORMED_PACKAGES = [
+  'react-native', '@react-native', 'expo', '@expo', '@react-navigation', 'standard-navigation', '@rneui', 'd3-', 'internmap'
+]
+
+function createProject (platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`)
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    roots: ['<rootDir>/__tests__', '<rootDir>/lib'],
+    testMatch: ['<rootDir>/__tests__/**/*.test.js'],
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`, '/node_modules/@react-native/babel-preset/'],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.js']
+  }
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  testTimeout: 60_000
+}

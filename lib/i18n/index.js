@@ -1,0 +1,2 @@
+export { LanguageProvider } from './LanguageProvider'
+export { getDeviceLanguage, SUPPORTED_LANGUAGES } from './languages'

@@ -1,0 +1,14 @@
+import { StyleSheet } from 'react-native'
+import { Scene } from '../../components/Scene'
+import { SceneScreen } from '../../components/SceneScreen'
+import { spacing } from '../../constants/layout'
+
+const renderScene = ({ height }) => <Scene theme='ocean' avatar='tiger-face' spriteId='turtle' height={height} />
+
+export function PaywallFrame ({ sceneHeight = 236, ...props }) {
+  return <SceneScreen scene={renderScene} sceneHeight={sceneHeight} contentStyle={styles.content} {...props} />
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm, paddingTop: spacing.lg }
+})

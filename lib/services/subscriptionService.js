@@ -1,0 +1,109 @@
+import { ApiError, isRefusal } from '../api/errors'
+
+const PRODUCT_IDS = {
+  family: 'storytrail.family.monthly',
+  individual: 'storytrail.individual.monthly'
+}
+const MANAGE_URLS = {
+  app_store: 'https://apps.apple.com/account/subscriptions',
+  google_play: 'https://play.google.com/store/account/subscriptions'
+}
+const POLL_INTERVAL_MS = 2000
+const POLL_TIMEOUT_MS = 30_000
+
+const wait = delayMs => new Promise(resolve => setTimeout(resolve, delayMs))
+
+/**
+ * Sells plans through the device's store. Only the server grants entitlement: a purchase is sent to it first
+ * and finished afterwards, so the store reports an interrupted purchase again on the next launch.
+ *
+ * @param {{ api: object, accountId: string, billingStore: import('./billingStore').BillingStore, openUrl: Function }} dependencies
+ */
+export function createSubscriptionService ({ api, accountId, billingStore, openUrl }) {
+  const getEntitlement = () => api.get('/entitlement')
+
+  async function getSettledPurchases () {
+    return (await billingStore.getPurchases()).filter(purchase => !purchase.isPending)
+  }
+
+  async function deliverPurchase ({ purchaseToken }) {
+    await api.post('/purchases', { body: { store: billingStore.name, purchaseToken } })
+    await billingStore.finish(purchaseToken)
+  }
+
+  /** Attempts every purchase, and returns the errors. */
+  async function deliverPurchases (purchases) {
+    const errors = []
+    for (const purchase of purchases) {
+      await deliverPurchase(purchase).catch(error => errors.push(error))
+    }
+    return errors
+  }
+
+  /** Returns one offer per plan that the store sells. An account gets one trial, whatever the store would allow. */
+  async function getProducts ({ isTrialEligible }) {
+    const offers = await billingStore.getOffers(Object.values(PRODUCT_IDS))
+    const products = Object.entries(PRODUCT_IDS).flatMap(([plan, productId]) => {
+      const planOffers = offers.filter(offer => offer.productId === productId)
+      const offer = planOffers.find(({ hasFreeTrial }) => hasFreeTrial === isTrialEligible) ?? planOffers[0]
+      return offer ? [{ ...offer, plan, hasFreeTrial: offer.hasFreeTrial && isTrialEligible }] : []
+    })
+    if (products.length === 0) throw new ApiError('store_unavailable')
+    return products
+  }
+
+  async function confirmPurchase (plan, storePurchase) {
+    const deadline = Date.now() + POLL_TIMEOUT_MS
+    let isDelivered = false
+    while (true) {
+      try {
+        if (!isDelivered) await deliverPurchase(storePurchase)
+        isDelivered = true
+        const entitlement = await getEntitlement()
+        if (entitlement.isEntitled && entitlement.plan === plan) return { outcome: 'entitled', entitlement }
+      } catch (error) {
+        if (isRefusal(error)) throw error
+      }
+      if (Date.now() >= deadline) return { outcome: 'unconfirmed' }
+      await wait(POLL_INTERVAL_MS)
+    }
+  }
+
+  /** Resolves with the outcome `entitled`, `unconfirmed`, `pending` or `cancelled`; rejects when refused. */
+  async function purchase (plan) {
+    const [products, ownedPurchases] = await Promise.all([getEntitlement().then(getProducts), getSettledPurchases()])
+    const product = products.find(candidate => candidate.plan === plan)
+    if (!product) throw new ApiError('store_unavailable')
+
+    const { productId, offerToken } = product
+    const replacedPurchaseToken = ownedPurchases.find(owned => owned.productId !== productId)?.purchaseToken
+    const result = await billingStore.purchase({ productId, offerToken, accountId, replacedPurchaseToken })
+
+    if (result.status === 'already_owned') return restore()
+    if (result.status === 'purchased') return confirmPurchase(plan, result.purchase)
+    return { outcome: result.status }
+  }
+
+  /** Resolves with the outcome `entitled` or `not_found`. */
+  async function restore () {
+    await billingStore.sync()
+    const errors = await deliverPurchases(await getSettledPurchases())
+    const entitlement = await getEntitlement()
+    if (!entitlement.isEntitled && errors.length > 0) throw errors[0]
+    return { outcome: entitlement.isEntitled ? 'entitled' : 'not_found', entitlement }
+  }
+
+  /** Opens the subscriptions page of `store`, which can differ from this device's store. */
+  function manage (store) {
+    return openUrl(MANAGE_URLS[store ?? billingStore.name])
+  }
+
+  /** Delivers purchases that were interrupted or approved later, and returns how many the server accepted. */
+  async function deliverUnfinishedPurchases () {
+    const purchases = (await getSettledPurchases()).filter(({ isFinished }) => !isFinished)
+    const errors = await deliverPurchases(purchases)
+    return purchases.length - errors.length
+  }
+
+  return { getEntitlement, getProducts, purchase, restore, manage, deliverUnfinishedPurchases }
+}
