@@ -35,4 +35,4 @@ class AuthToken(Record, table=True):
     __tablename__ = "auth_token"
 
     account_id: UUID = Field(foreign_key="account.id", ondelete="CASCADE", index=True)
-    expires_at: datetime
+    expires_at: datetime = Field(index=True)

@@ -6,7 +6,7 @@ from uuid import UUID
 
 import jwt
 from sqlalchemy import bindparam
-from sqlmodel import select
+from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from storytrail.accounts.models import AuthToken
@@ -54,3 +54,8 @@ async def authenticate_token(context: Context, token: str) -> Caller:
     if account_id is None:
         raise UnauthorizedError("the bearer token is expired or revoked")
     return Caller(account_id=account_id, token_id=token_id)
+
+
+async def revoke_token(context: Context, token_id: UUID) -> None:
+    async with context.database.begin() as session:
+        await session.exec(delete(AuthToken).where(col(AuthToken.id) == token_id))

@@ -18,4 +18,10 @@ class Subscription(SQLModel, table=True):
     current_period_end: datetime
     will_renew: bool = True
     store: Store = Field(sa_type=create_enum_type(Store))
-    external_id: str
+    # None once the purchase has moved to another account. The row stays, since it rules out a second trial.
+    external_id: str | None = None
+    replaced_external_id: str | None = None
+    # When the store was asked for the state in this row.
+    verified_at: datetime | None = None
+    # When the store is to be asked next.
+    refresh_at: datetime | None = Field(default=None, index=True)
