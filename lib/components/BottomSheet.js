@@ -3,6 +3,7 @@ import { useEffect } from 'react'
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useAdultGate } from '../adultGate/AdultGateContext'
 import { colors } from '../constants/colors'
 import { contentColumn, layout, radii, spacing } from '../constants/layout'
 import { durations } from '../constants/motion'
@@ -15,6 +16,8 @@ const SLIDE_DISTANCE = 320
  */
 export const BottomSheet = ({ isVisible, onClose, backgroundColor = colors.surface, children, style }) => {
   const insets = useSafeAreaInsets()
+  // A modal would otherwise stay on top of an adult gate that has closed again.
+  const { isClosed: isGateClosed } = useAdultGate()
   const offset = useSharedValue(SLIDE_DISTANCE)
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }))
 
@@ -23,7 +26,7 @@ export const BottomSheet = ({ isVisible, onClose, backgroundColor = colors.surfa
   }, [isVisible, offset])
 
   return (
-    <Overlay fullScreen statusBarTranslucent navigationBarTranslucent animationType='fade' isVisible={isVisible} onBackdropPress={onClose}>
+    <Overlay fullScreen statusBarTranslucent navigationBarTranslucent animationType='fade' isVisible={isVisible && !isGateClosed} onBackdropPress={onClose}>
       <Pressable testID='sheet-scrim' accessible={false} tabIndex={-1} onPress={onClose} style={[styles.scrim, { minHeight: insets.top + spacing.xl }]} />
       <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, { backgroundColor }, slideStyle]}>
         <View style={styles.handle} />

@@ -5,7 +5,7 @@ import { EmptyState } from './EmptyState'
 import { Hero } from './Hero'
 import { Illustration } from './Illustration'
 import { StandingSprite } from './StandingSprite'
-import { useAnnouncement } from './useAnnouncement'
+import { useAnnouncement } from '../hooks/useAnnouncement'
 
 /** Tells the reader that a node or quiz could not be generated. RetryActions is its footer. */
 export const GenerationFailure = ({ theme, avatar, title, message, sprite = 'construction', style }) => {

@@ -13,10 +13,10 @@ const SPARKLE_PATH = 'M0-10Q1.600-1.600 10 0Q1.600 1.600 0 10Q-1.600 1.600-10 0Q
 
 /**
  * A `sprite`, or `children`, on a tinted shape with sparkles. `size` is the shape's width. `children` are laid
- * out for a `size` of 250 and scale with it. A short window shrinks the whole illustration.
+ * out for a `size` of 250 and scale with it. If `isResponsive`, a short window shrinks it all.
  */
-export const Illustration = ({ sprite, accentSprite, tint = tints.orange, size = BLOB_WIDTH, children, style }) => {
-  const isCompact = useWindowDimensions().height < layout.compactHeight
+export const Illustration = ({ sprite, accentSprite, tint = tints.orange, size = BLOB_WIDTH, isResponsive = true, children, style }) => {
+  const isCompact = useWindowDimensions().height < layout.compactHeight && isResponsive
   const scale = (size / BLOB_WIDTH) * (isCompact ? COMPACT_SCALE : 1)
 
   return (

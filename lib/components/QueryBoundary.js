@@ -16,7 +16,7 @@ export const QueryBoundary = ({ query, skeleton = <CardSkeletons />, isEmpty, em
 
   if (query.data !== undefined) return isEmpty?.(query.data) ? empty : children(query.data)
 
-  if (!query.error) {
+  if (!query.error && !query.isSuccess) {
     return <View accessible role='progressbar' aria-label={t('common.loading')} style={styles.loading}>{skeleton}</View>
   }
 

@@ -17,6 +17,7 @@ const GROUP_COSTUMES = ['jungle', 'castle', 'city', 'mystery', 'space']
 // `groundDepth` is shown below the figures' feet. Figures shrink until `minHeight` fits.
 const crops = {
   full: { groundDepth: 40, minHeight: 255, heroLeft: 66, spriteRight: 44, hasStaticSprites: true },
+  bare: { groundDepth: 40, minHeight: 255, heroLeft: 66, spriteRight: 44, hasStaticSprites: false },
   card: { groundDepth: 14, minHeight: 200, heroLeft: 66, spriteRight: 44, hasStaticSprites: true },
   banner: { groundDepth: 14, minHeight: 180, heroLeft: 68, spriteRight: 80, hasStaticSprites: false }
 }
@@ -25,7 +26,7 @@ const crops = {
  * A theme's picture with the hero and a node's sprite. It fills its parent's width, and extends the sky
  * upward when `height` exceeds the background. `avatars` draws a row of heroes instead of one.
  *
- * @param {'full'|'card'|'banner'} props.crop
+ * @param {'full'|'bare'|'card'|'banner'} props.crop
  */
 export const Scene = ({ theme, avatar, avatars, spriteId, spriteScale = 1, height, crop = 'full', testID, children, style }) => {
   const [width, setWidth] = useState(BACKGROUND.width)

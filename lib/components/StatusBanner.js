@@ -4,7 +4,7 @@ import { radii, spacing } from '../constants/layout'
 import { SpeakerButton } from './SpeakerButton'
 import { Sprite } from './Sprite'
 import { Text } from './Text'
-import { useAnnouncement } from './useAnnouncement'
+import { useAnnouncement } from '../hooks/useAnnouncement'
 
 /** A dark notice for a condition that passes, such as being offline. */
 export const StatusBanner = ({ title, message, sprite = 'satellite-antenna', isSpoken = false, style }) => {

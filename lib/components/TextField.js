@@ -7,7 +7,7 @@ import { Icon } from './Icon'
 import { Text } from './Text'
 
 /** A labelled input with its translated `error` below. Other props go to the TextInput. */
-export const TextField = ({ label, error, icon, right, isCompact = false, onFocus, onBlur, style, ...inputProps }) => {
+export const TextField = ({ label, error, isInvalid = Boolean(error), icon, right, isCompact = false, onFocus, onBlur, style, ...inputProps }) => {
   const [isFocused, setIsFocused] = useState(false)
 
   const handleFocus = event => {
@@ -29,7 +29,7 @@ export const TextField = ({ label, error, icon, right, isCompact = false, onFocu
         accessibilityLabel={label}
         leftIcon={icon && <Icon name={icon} size={17} color={colors.textSecondary} />}
         rightIcon={right}
-        inputContainerStyle={[isFocused && styles.focused, error && styles.invalid]}
+        inputContainerStyle={[isFocused && styles.focused, isInvalid && styles.invalid]}
         onFocus={handleFocus}
         onBlur={handleBlur}
         {...inputProps}

@@ -1,0 +1,121 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useRequestCode, useSession } from '../../api'
+import { ActionBar } from '../../components/ActionBar'
+import { Button } from '../../components/Button'
+import { Icon } from '../../components/Icon'
+import { Logo } from '../../components/Logo'
+import { Scene } from '../../components/Scene'
+import { SceneScreen } from '../../components/SceneScreen'
+import { Text } from '../../components/Text'
+import { TextField } from '../../components/TextField'
+import { colors } from '../../constants/colors'
+import { layout, radii, shadow, spacing } from '../../constants/layout'
+import { isFieldError, SignInError, UnreachableBanner } from './SignInError'
+import { useLockout } from './useLockout'
+
+const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/
+
+export const EmailStep = ({ onCodeSent }) => {
+  const { t } = useTranslation()
+  const { isExpired } = useSession()
+  const requestCode = useRequestCode()
+  const lockout = useLockout()
+  const isCompact = useWindowDimensions().height < layout.compactHeight
+  const [input, setInput] = useState('')
+  const [error, setError] = useState(null)
+  const hasFieldError = lockout.isLocked || isFieldError(error)
+
+  const changeInput = text => {
+    setInput(text)
+    setError(null)
+    lockout.clearLock()
+  }
+
+  const submitEmail = () => {
+    if (requestCode.isPending || lockout.isLocked) return
+    const email = input.trim()
+    if (!EMAIL_PATTERN.test(email)) return setError({ code: 'invalid_email' })
+
+    setError(null)
+    requestCode.mutate({ email }, {
+      onSuccess: () => onCodeSent(email),
+      onError: requestError => {
+        setError(requestError)
+        lockout.lockFromError(requestError)
+      }
+    })
+  }
+
+  return (
+    <SceneScreen
+      sceneHeight={412}
+      scene={({ height }) => <WelcomeScene height={height} isCompact={isCompact} />}
+      contentStyle={isCompact && styles.compactContent}
+      footer={(
+        <ActionBar>
+          <UnreachableBanner error={error} />
+          <Button title={t('signIn.requestCode')} isLoading={requestCode.isPending} disabled={lockout.isLocked} onPress={submitEmail} />
+        </ActionBar>
+      )}
+    >
+      <View style={styles.introduction}>
+        <Text role='heading' variant={isCompact ? 'title' : 'display'} align='center'>{t('signIn.title')}</Text>
+        <Text color={colors.textSecondary} align='center'>{t(isExpired ? 'signIn.expiredMessage' : 'signIn.message')}</Text>
+      </View>
+      <TextField
+        label={t('signIn.emailLabel')}
+        placeholder={t('signIn.emailPlaceholder')}
+        icon='envelope'
+        value={input}
+        isInvalid={hasFieldError}
+        onChangeText={changeInput}
+        onSubmitEditing={submitEmail}
+        inputMode='email'
+        autoComplete='email'
+        autoCapitalize='none'
+        autoCorrect={false}
+        enterKeyHint='send'
+        style={isCompact ? styles.compactField : styles.field}
+      />
+      <SignInError error={error} lockout={lockout} />
+      {!hasFieldError && (
+        <View style={styles.promise}>
+          <Icon name='shield-halved' size={15} color={colors.success} />
+          <Text variant='caption' color={colors.textSecondary} style={styles.promiseText}>{t('signIn.promise')}</Text>
+        </View>
+      )}
+    </SceneScreen>
+  )
+}
+
+const WelcomeScene = ({ height, isCompact }) => {
+  const { top } = useSafeAreaInsets()
+
+  return (
+    <Scene theme='castle' avatar='panda' spriteId='dragon' height={height}>
+      <Logo size={isCompact ? 'small' : 'large'} style={[styles.logo, isCompact ? [styles.compactLogo, { top: top + spacing.xs }] : { top: top + spacing.xxl }]} />
+    </Scene>
+  )
+}
+
+const styles = StyleSheet.create({
+  logo: {
+    position: 'absolute',
+    alignSelf: 'center',
+    padding: spacing.xs,
+    paddingRight: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+    ...shadow
+  },
+  compactLogo: { right: spacing.xs, padding: spacing.xxs, paddingRight: spacing.sm, borderRadius: radii.input },
+  compactContent: { paddingTop: spacing.md },
+  introduction: { maxWidth: 320, alignSelf: 'center', gap: spacing.xs },
+  field: { marginTop: spacing.xl },
+  compactField: { marginTop: spacing.sm },
+  promise: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: spacing.xs },
+  promiseText: { flexShrink: 1 }
+})

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next'
+import { isOfflineError } from '../../api'
+import { FieldError } from '../../components/FieldError'
+import { StatusBanner } from '../../components/StatusBanner'
+import { useErrorMessage } from '../../hooks/useErrorMessage'
+import { isLockoutError } from './useLockout'
+
+/** The error under a sign-in field: the lockout countdown, or the message of `error`. */
+export const SignInError = ({ error, lockout, isCentered }) => {
+  const { t } = useTranslation()
+  const getErrorMessage = useErrorMessage()
+
+  if (lockout.isLocked) {
+    const message = t('signIn.lockout', { time: formatCountdown(lockout.remainingSeconds) })
+    return <FieldError isCentered={isCentered} message={message} announcement={getErrorMessage('email_locked')} />
+  }
+  return <FieldError isCentered={isCentered} message={isFieldError(error) ? getErrorMessage(error) : null} />
+}
+
+/** Shown above the action when `error` says that the server could not be reached. */
+export const UnreachableBanner = ({ error }) => {
+  const { t } = useTranslation()
+  if (!isOfflineError(error)) return null
+
+  return <StatusBanner title={t('signIn.unreachableTitle')} message={t('signIn.unreachableMessage')} />
+}
+
+export const isFieldError = error => Boolean(error) && !isOfflineError(error) && !isLockoutError(error)
+
+const formatCountdown = seconds => `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`

@@ -1,0 +1,66 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useProfile } from '../../api'
+import { ActionBar } from '../../components/ActionBar'
+import { Button } from '../../components/Button'
+import { ProfileButton } from '../../components/ProfileButton'
+import { Screen } from '../../components/Screen'
+import { ScreenHeader } from '../../components/ScreenHeader'
+import { SpokenHeading } from '../../components/SpokenHeading'
+import { spacing } from '../../constants/layout'
+import { themeIds } from '../../constants/themes'
+import { useTileWidth } from '../../hooks/useTileWidth'
+import { LengthCard } from './LengthCard'
+import { ThemeCard } from './ThemeCard'
+
+const LENGTHS = [
+  { name: 'short', nodeCount: 5, books: ['closed-book'] },
+  { name: 'medium', nodeCount: 8, books: ['closed-book', 'green-book'] },
+  { name: 'long', nodeCount: 12, books: ['closed-book', 'green-book', 'blue-book'] }
+]
+
+export const StorySetupScreen = ({ navigation, route }) => {
+  const { profileId } = route.params
+  const { t } = useTranslation()
+  const { data: profile } = useProfile(profileId)
+  const cardWidth = useTileWidth(2, spacing.sm)
+  const [theme, setTheme] = useState(themeIds[0])
+  const [lengthNodes, setLengthNodes] = useState(LENGTHS[0].nodeCount)
+
+  return (
+    <Screen
+      contentStyle={styles.content}
+      header={(
+        <ScreenHeader
+          isSpoken
+          title={t('storySetup.title')}
+          onBack={() => navigation.goBack()}
+          right={<ProfileButton profile={profile} onPress={() => navigation.popTo('ProfilePicker')} />}
+        />
+      )}
+      footer={(
+        <ActionBar speakerText={t('storySetup.submit')}>
+          <Button icon='wand-magic-sparkles' title={t('storySetup.submit')} onPress={() => navigation.replace('StoryLoader', { profileId, theme, lengthNodes })} />
+        </ActionBar>
+      )}
+    >
+      <View role='radiogroup' aria-label={t('storySetup.title')} style={styles.themes}>
+        {themeIds.map(id => <ThemeCard key={id} theme={id} width={cardWidth} isSelected={id === theme} onPress={() => setTheme(id)} />)}
+      </View>
+      <SpokenHeading text={t('storySetup.lengthTitle')} spokenText={t('storySetup.lengthSpeech')} variant='heading' style={styles.lengthTitle} />
+      <View role='radiogroup' aria-label={t('storySetup.lengthTitle')} style={styles.lengths}>
+        {LENGTHS.map(length => (
+          <LengthCard key={length.name} {...length} theme={theme} isSelected={length.nodeCount === lengthNodes} onPress={() => setLengthNodes(length.nodeCount)} />
+        ))}
+      </View>
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.xs, paddingBottom: spacing.xs },
+  themes: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  lengthTitle: { marginTop: spacing.md, marginBottom: spacing.sm },
+  lengths: { flexDirection: 'row', gap: spacing.sm }
+})
