@@ -64,6 +64,25 @@ def upgrade() -> None:
     op.create_index(op.f("ix_auth_token_account_id"), "auth_token", ["account_id"], unique=False)
     op.create_index(op.f("ix_auth_token_expires_at"), "auth_token", ["expires_at"], unique=False)
     op.create_table(
+        "export",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "ready", "failed", name="exportstatus", native_enum=False, length=20),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["account.id"], name=op.f("fk_export_account_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_export")),
+    )
+    op.create_index(op.f("ix_export_account_id"), "export", ["account_id"], unique=False)
+    op.create_table(
         "profile",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("account_id", sa.Uuid(), nullable=False),
@@ -493,6 +512,8 @@ def downgrade() -> None:
     op.drop_table("subscription")
     op.drop_index(op.f("ix_profile_account_id"), table_name="profile")
     op.drop_table("profile")
+    op.drop_index(op.f("ix_export_account_id"), table_name="export")
+    op.drop_table("export")
     op.drop_index(op.f("ix_auth_token_expires_at"), table_name="auth_token")
     op.drop_index(op.f("ix_auth_token_account_id"), table_name="auth_token")
     op.drop_table("auth_token")
