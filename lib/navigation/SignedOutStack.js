@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { SignInScreen } from '../screens/signIn/SignInScreen'
 import { screenOptions } from './navigationOptions'
 
 const Stack = createNativeStackNavigator()
@@ -6,6 +7,7 @@ const Stack = createNativeStackNavigator()
 export function SignedOutStack () {
   return (
     <Stack.Navigator screenOptions={screenOptions}>
+      <Stack.Screen name='SignIn' component={SignInScreen} />
     </Stack.Navigator>
   )
 }
