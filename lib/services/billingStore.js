@@ -17,7 +17,7 @@ import { ApiError } from '../api/errors'
  * @typedef {object} BillingStore
  * @property {'app_store' | 'google_play'} name
  * @property {(productIds: string[]) => Promise<StoreOffer[]>} getOffers
- * @property {(request: { productId: string, accountId: string, offerToken?: string, replacedPurchaseToken?: string })
+ * @property {(request: { productId: string, accountId: string, offerToken?: string, replacedProductId?: string, replacedPurchaseToken?: string })
  *   => Promise<{ status: 'purchased' | 'pending' | 'cancelled' | 'already_owned', purchase?: StorePurchase }>} purchase
  * @property {() => Promise<StorePurchase[]>} getPurchases Current and unfinished purchases.
  * @property {() => Promise<void>} sync Refreshes purchases from the store; can prompt for a password.

@@ -12,6 +12,7 @@ const POLL_INTERVAL_MS = 2000
 const POLL_TIMEOUT_MS = 30_000
 
 const wait = delayMs => new Promise(resolve => setTimeout(resolve, delayMs))
+const coversPlan = (entitlement, plan) => entitlement.isEntitled && [plan, 'family'].includes(entitlement.plan)
 
 /**
  * Sells plans through the device's store. Only the server grants entitlement: a purchase is sent to it first
@@ -60,7 +61,7 @@ export function createSubscriptionService ({ api, accountId, billingStore, openU
         if (!isDelivered) await deliverPurchase(storePurchase)
         isDelivered = true
         const entitlement = await getEntitlement()
-        if (entitlement.isEntitled && entitlement.plan === plan) return { outcome: 'entitled', entitlement }
+        if (coversPlan(entitlement, plan)) return { outcome: 'entitled', entitlement }
       } catch (error) {
         if (isRefusal(error)) throw error
       }
@@ -71,13 +72,22 @@ export function createSubscriptionService ({ api, accountId, billingStore, openU
 
   /** Resolves with the outcome `entitled`, `unconfirmed`, `pending` or `cancelled`; rejects when refused. */
   async function purchase (plan) {
-    const [products, ownedPurchases] = await Promise.all([getEntitlement().then(getProducts), getSettledPurchases()])
-    const product = products.find(candidate => candidate.plan === plan)
-    if (!product) throw new ApiError('store_unavailable')
+    // A plan that the buyer already pays for must not be sold again, for this account or beside another one's.
+    const ownedPurchases = await getSettledPurchases()
+    const blockingError = (await deliverPurchases(ownedPurchases)).find(({ code }) => code !== 'invalid_purchase')
+    if (blockingError) throw blockingError
+    const entitlement = await getEntitlement()
+    if (coversPlan(entitlement, plan)) return { outcome: 'entitled', entitlement }
 
-    const { productId, offerToken } = product
-    const replacedPurchaseToken = ownedPurchases.find(owned => owned.productId !== productId)?.purchaseToken
-    const result = await billingStore.purchase({ productId, offerToken, accountId, replacedPurchaseToken })
+    const product = (await getProducts(entitlement)).find(candidate => candidate.plan === plan)
+    if (!product) throw new ApiError('store_unavailable')
+    const replaced = ownedPurchases.find(({ productId }) => productId !== product.productId)
+    const result = await billingStore.purchase({
+      accountId,
+      productId: product.productId,
+      offerToken: product.offerToken,
+      ...(replaced && { replacedProductId: replaced.productId, replacedPurchaseToken: replaced.purchaseToken })
+    })
 
     if (result.status === 'already_owned') return restore()
     if (result.status === 'purchased') return confirmPurchase(plan, result.purchase)

@@ -8,7 +8,12 @@ import { Text } from '../../components/Text'
 import { colors } from '../../constants/colors'
 import { useErrorMessage } from '../../hooks/useErrorMessage'
 
-const OUTCOME_SPRITES = { pending: 'hourglass-not-done', unconfirmed: 'hourglass-not-done', not_found: 'magnifying-glass-tilted-left' }
+const OUTCOME_SPRITES = {
+  entitled: 'glowing-star',
+  pending: 'hourglass-not-done',
+  unconfirmed: 'hourglass-not-done',
+  not_found: 'magnifying-glass-tilted-left'
+}
 
 function CheckoutStatus ({ outcome, error }) {
   const { t } = useTranslation()
@@ -24,7 +29,7 @@ function PrimaryAction ({ offer: { kind, isPurchasable, product, loadError, relo
   const { t } = useTranslation()
 
   if (!isPurchasable) {
-    return <Button title={t(kind === 'pastDue' ? 'paywall.action.updatePayment' : 'paywall.action.manage')} onPress={checkout.manageSubscription} />
+    return <Button title={t(kind === 'pastDue' ? 'paywall.action.updatePayment' : 'paywall.action.manage')} onPress={() => checkout.manageSubscription()} />
   }
   if (loadError) return <Button icon='rotate-right' title={t('common.tryAgain')} onPress={reload} />
   if (!product) return <Button disabled title={t('paywall.action.subscribe')} />

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import { useEffect, useState } from 'react'
 import { AdultGate } from '../../adultGate/AdultGate'
 import { useAdultGate } from '../../adultGate/AdultGateContext'
@@ -8,6 +9,7 @@ import { PlanOffer } from './PlanOffer'
 /** Calls `onGain` when the account gains a plan or changes it, whether here, by approval or on another device. */
 function useEntitlementGain (onGain) {
   const { data: entitlement, refetch } = useEntitlement()
+  const isFocused = useIsFocused()
   const currentPlan = entitlement && (entitlement.isEntitled ? entitlement.plan : null)
   const [previousPlan, setPreviousPlan] = useState(currentPlan)
   const hasGained = Boolean(currentPlan) && previousPlan !== undefined && currentPlan !== previousPlan
@@ -15,8 +17,8 @@ function useEntitlementGain (onGain) {
 
   useEffect(() => { refetch({ cancelRefetch: false }) }, [refetch])
   useEffect(() => {
-    if (hasGained) onGain()
-  }, [hasGained, onGain])
+    if (hasGained && isFocused) onGain()
+  }, [hasGained, isFocused, onGain])
 }
 
 /** Prices and actions need the adult gate, except directly after sign-in (`isUngated`). */

@@ -35,7 +35,7 @@ export function PlanOffer ({ isAfterSignIn, onClose }) {
   const checkout = useCheckout()
   const hasSavedStories = useProfiles().data?.some(({ storyCount }) => storyCount > 0)
   const isFirstOffer = offer.kind === 'subscribe'
-  const restoreButton = <PillButton title={t('paywall.restore')} isLoading={checkout.isRestoring} onPress={checkout.restorePurchases} />
+  const restoreButton = <PillButton title={t('paywall.restore')} isLoading={checkout.isRestoring} onPress={() => checkout.restorePurchases()} />
 
   return (
     <PaywallFrame
