@@ -15,8 +15,13 @@ class Clock(Protocol):
 
 
 class JobQueue(Protocol):
-    async def enqueue(self, job_name: str, **arguments: str) -> None:
-        """Queue a job whose arguments are ids. The job is dropped when the queue is unreachable."""
+    async def enqueue(
+        self, job_name: str, *, delay_seconds: float = 0, is_urgent: bool = False, **arguments: str
+    ) -> None:
+        """Queue a job whose arguments are ids. The job is dropped when the queue is unreachable.
+
+        With `is_urgent`, the job starts before all other queued jobs and `delay_seconds` is ignored.
+        """
 
 
 class EventType(StrEnum):
@@ -38,4 +43,4 @@ class EventBus(Protocol):
         """Send an event to the account's devices. The event is dropped when the bus is unreachable."""
 
     def subscribe(self, account_id: UUID) -> AbstractAsyncContextManager[AsyncIterator[Event]]:
-        """Receive the account's events until the block ends."""
+        """Receive the account's events until the block ends. The iterator stops if events were lost."""

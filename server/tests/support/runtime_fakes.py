@@ -26,15 +26,18 @@ class FakeJobQueue:
         self.pending = []
         self.history = []
 
-    async def enqueue(self, job_name, **arguments):
-        self.pending.append((job_name, arguments))
+    async def enqueue(self, job_name, *, delay_seconds=0, is_urgent=False, **arguments):
+        self.pending.insert(0 if is_urgent else len(self.pending), (job_name, arguments))
         self.history.append((job_name, arguments))
 
     async def run_pending(self, context):
         """Run the queued jobs in order, and those that they enqueue."""
         while self.pending:
-            job_name, arguments = self.pending.pop(0)
-            await JOBS_BY_NAME[job_name].function(context, **arguments)
+            await self.run_next(context)
+
+    async def run_next(self, context):
+        job_name, arguments = self.pending.pop(0)
+        await JOBS_BY_NAME[job_name].function(context, **arguments)
 
 
 class FakeEventBus:
