@@ -9,9 +9,9 @@ const ICON_SIZE = 22
 
 /**
  * Reads `text` aloud, and stops on a second press. Renders nothing without a voice for `language`,
- * which defaults to the interface language.
+ * which defaults to the interface language. `label` names a long text for screen readers.
  */
-export const SpeakerButton = ({ text, language, color = colors.primaryIcon, style }) => {
+export const SpeakerButton = ({ text, label = text, language, color = colors.primaryIcon, style }) => {
   const { t } = useTranslation()
   const { hasVoice, isSpeaking, speak, stop } = useSpeech(language)
   if (!hasVoice) return null
@@ -19,7 +19,7 @@ export const SpeakerButton = ({ text, language, color = colors.primaryIcon, styl
   return (
     <Pressable
       role='button'
-      aria-label={t('speech.listen', { text })}
+      aria-label={t('speech.listen', { text: label })}
       onPress={isSpeaking ? stop : () => speak(text)}
       style={({ pressed }) => [styles.button, style, isSpeaking && styles.speaking, pressed && styles.pressed]}
     >

@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { useSessionRecovery } from '../readingSession/useSessionStore'
 import { LegalScreen } from '../screens/legal/LegalScreen'
 import { LibraryScreen } from '../screens/library/LibraryScreen'
 import { PaywallScreen } from '../screens/paywall/PaywallScreen'
@@ -18,6 +19,7 @@ const Stack = createNativeStackNavigator()
 const renderRouteLayout = props => <ReaderRouteLayout {...props} />
 
 export function ReaderStack () {
+  useSessionRecovery()
   return (
     <Stack.Navigator screenOptions={screenOptions} screenLayout={renderRouteLayout}>
       <Stack.Screen name='ProfilePicker' component={ProfilePickerScreen} />

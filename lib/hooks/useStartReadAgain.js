@@ -1,0 +1,33 @@
+import { CommonActions, useNavigation } from '@react-navigation/native'
+import { isPaymentRequiredError, useReadAgain } from '../api'
+import { useErrorMessage } from './useErrorMessage'
+
+const STORY_ROUTES = ['StoryEnd', 'StoryPath']
+
+/** Creates the Read again copy of `story` and opens it in place of the finished story's screens. */
+export const useStartReadAgain = story => {
+  const navigation = useNavigation()
+  const getErrorMessage = useErrorMessage()
+  const { mutate, isPending, error } = useReadAgain()
+
+  const openReader = copy => navigation.dispatch(state => {
+    const routes = [
+      ...state.routes.filter(route => !STORY_ROUTES.includes(route.name)),
+      { name: 'Reader', params: { profileId: copy.profileId, storyId: copy.id } }
+    ]
+    return CommonActions.reset({ ...state, routes, index: routes.length - 1 })
+  })
+
+  const startReadAgain = () => {
+    if (isPending) return
+    mutate(story.id, {
+      onSuccess: openReader,
+      onError: error => {
+        if (isPaymentRequiredError(error)) navigation.navigate('Paywall')
+      }
+    })
+  }
+
+  const errorMessage = error && !isPaymentRequiredError(error) ? getErrorMessage(error) : null
+  return { startReadAgain, isPending, errorMessage }
+}

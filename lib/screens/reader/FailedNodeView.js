@@ -1,0 +1,24 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native'
+import { GenerationFailure } from '../../components/GenerationFailure'
+import { RetryActions } from '../../components/RetryActions'
+import { Screen } from '../../components/Screen'
+import { StoryHeader } from '../../components/StoryHeader'
+
+/** Shown when the next node could not be generated. Close and Android's back return to the page and its choices. */
+export const FailedNodeView = ({ story, profile, onRetry, onDismiss }) => {
+  const navigation = useNavigation()
+
+  usePreventRemove(true, ({ data: { action } }) => {
+    if (['GO_BACK', 'POP'].includes(action.type)) onDismiss()
+    else navigation.dispatch(action)
+  })
+
+  return (
+    <Screen
+      header={<StoryHeader profile={profile} onClose={onDismiss} />}
+      footer={<RetryActions onRetry={onRetry} onLeave={() => navigation.popTo('Library', { profileId: profile.id })} />}
+    >
+      <GenerationFailure theme={story.theme} avatar={profile.avatar} />
+    </Screen>
+  )
+}

@@ -1,0 +1,55 @@
+import { StatusBar } from 'expo-status-bar'
+import { memo } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { ContentScrollView } from '../../components/ContentScrollView'
+import { Scene } from '../../components/Scene'
+import { colors } from '../../constants/colors'
+import { contentColumn, radii, spacing } from '../../constants/layout'
+import { themes } from '../../constants/themes'
+
+const MemoizedScene = memo(Scene)
+
+/** The scene with the page below it, under a header that turns solid once the scene has scrolled away. */
+export const ReaderLayout = ({ theme, avatar, spriteId, storyStyle, scroll, header, footer, onActivity, children }) => {
+  const { contentRef, scrollViewProps, topInset, sceneHeight, isPastScene } = scroll
+  const groundStyle = { backgroundColor: storyStyle.background }
+
+  const observeTouch = () => {
+    onActivity()
+    return false
+  }
+
+  return (
+    <View style={[styles.fill, groundStyle]}>
+      <StatusBar style={isPastScene ? 'dark' : themes[theme].statusBarStyle} />
+      <View style={[styles.header, { paddingTop: topInset }, isPastScene && [styles.solidHeader, groundStyle]]}>
+        {header}
+      </View>
+      <View style={styles.fill} onStartShouldSetResponderCapture={observeTouch}>
+        <ContentScrollView hasFooter testID='reader-scroll' bounces={false} {...scrollViewProps}>
+          <View ref={contentRef} collapsable={false}>
+            <MemoizedScene theme={theme} avatar={avatar} spriteId={spriteId} height={sceneHeight} />
+            <View style={styles.page}>{children}</View>
+          </View>
+        </ContentScrollView>
+        {footer}
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    zIndex: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.transparent,
+    pointerEvents: 'box-none'
+  },
+  solidHeader: { borderColor: colors.divider, pointerEvents: 'auto' },
+  page: { ...contentColumn, marginTop: -radii.card, paddingBottom: spacing.lg }
+})
