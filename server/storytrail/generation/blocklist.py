@@ -15,11 +15,14 @@ _CONTACT_DETAILS = re.compile(
     r"""
     \b(?:https?|ftp)://\S+ | \bwww\.\S+ | \bmailto:\S+
     | (?<![\w.+-])[\w.+-]*@\w[\w.-]+
-    | (?<![\w-])[\w-]+\.(?:com|net|org|edu|gov|info|biz|io|app|gg|tv|ly|xyz|co|uk|fr|br|pt|mx|ca|eu|ch)\b
-    | (?<![\w-])[\w-]+\.(?:de|es|me)(?![\w-]|\ \w)
+    | (?<![\w-])[\w-]+\.
+      (?:com|net|org|edu|gov|info|biz|io|app|gg|tv|ly|me|xyz|co|uk|de|fr|es|pt|br|mx|ca|eu)\b
+    # Phone numbers: international, with an area code, with a trunk prefix, local, unbroken, Spanish.
     | \+\d(?:[ ().-]{0,2}\d){7,}
     | (?:\(\d{2,4}\)\ ?|\b\d{3}[ .-])\d{3,5}[ .-]\d{4}\b
-    | \b0\d(?:[ ./-]?\d){7,} | \b\d{3,5}-\d{4}\b(?<!\b[12]\d{3}-[12]\d{3}) | \b\d{9,}
+    | \b0\d(?:[ ./-]?\d){7,}
+    | \b(?![12]\d{3}-[12]\d{3})\d{3,5}-\d{4}\b
+    | \b\d{9,}
     | \b[6-9]\d\d(?:\ (?!000)\d{3}){2}\b
     """,
     re.VERBOSE,

@@ -6,9 +6,14 @@ import unicodedata
 from storytrail.core.enums import Language
 
 _WORD = re.compile(r"\d+(?:[.,:]\d+)+|[^\W_]+(?:['’\-‑][^\W_]+)*")
-# End marks with their closing quotes, before white space or a dash. Times and decimals do not match.
 _SENTENCE_END = re.compile(
-    r"""(?P<mark>[.!?…;:]+)(?:["'”’“‘»«›‹)\]]|[ \u00a0\u202f][»›](?!\w))*(?=[\s—–]|$)|\n\s*\n"""
+    r"""
+    (?P<mark>[.!?…;:]+)
+    (?:["'”’“‘»«›‹)\]] | [ \u00a0\u202f][»›](?!\w))*  # closing quotes; French sets them off with a space
+    (?=[\s—–¿¡A-ZÀ-Þ] | $)  # not inside a time or a decimal number; the space may be missing
+    | \n\s*\n
+    """,
+    re.VERBOSE,
 )
 _LAST_TOKEN = re.compile(r"[^\W_]*$")
 _NEXT_TOKEN = re.compile(r"[\W_]*([^\W_]+)")
@@ -58,12 +63,12 @@ def split_sentences(text: str, language: str) -> list[str]:
 
 def _is_sentence_end(text: str, sentence_start: int, match: re.Match[str], base_language: str) -> bool:
     mark = match["mark"]
-    if mark is None or mark[-1] in ";:":
+    if mark is None or mark[-1] in "!?;:":
         return True
     next_match = _NEXT_TOKEN.match(text, match.end())
     next_token = next_match[1] if next_match else ""
     if mark != ".":
-        # A lowercase word continues the sentence: "Stop!" called Leo.
+        # An ellipsis before a lowercase word is a pause.
         return not next_token[:1].islower()
     if match.end() > match.end("mark"):
         return True
