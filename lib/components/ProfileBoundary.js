@@ -18,7 +18,7 @@ export const ProfileBoundary = ({ profileId, children }) => {
 
   if (profile) return children(profile)
   return (
-    <Screen header={<ScreenHeader onBack={navigation.goBack} />}>
+    <Screen header={<ScreenHeader onBack={() => navigation.goBack()} />}>
       <QueryBoundary query={profilesQuery}>{() => null}</QueryBoundary>
     </Screen>
   )

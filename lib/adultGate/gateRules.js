@@ -1,0 +1,27 @@
+export const YEAR_LENGTH = 4
+export const MIN_ADULT_AGE = 18
+export const MAX_ADULT_AGE = 100
+export const MAX_FAILURE_COUNT = 3
+export const LOCK_DURATION_MS = 60_000
+
+export const INITIAL_ATTEMPTS = { failureCount: 0, lockedUntil: 0 }
+
+/** Returns whether `year` gives an age of 18 to 100 in the calendar year of the timestamp `now`. */
+export const isAdultBirthYear = (year, now) => {
+  const age = new Date(now).getFullYear() - year
+  return age >= MIN_ADULT_AGE && age <= MAX_ADULT_AGE
+}
+
+/** Returns `attempts` after one more wrong year. The third starts the lock and resets the count. */
+export const addFailure = (attempts, now) => {
+  const failureCount = attempts.failureCount + 1
+  return failureCount < MAX_FAILURE_COUNT
+    ? { failureCount, lockedUntil: 0 }
+    : { failureCount: 0, lockedUntil: now + LOCK_DURATION_MS }
+}
+
+/** Limits a stored lock to `LOCK_DURATION_MS` from `now`, since the device's clock may have moved back. */
+export const clampLock = (attempts, now) => ({
+  failureCount: attempts.failureCount,
+  lockedUntil: Math.min(attempts.lockedUntil, now + LOCK_DURATION_MS)
+})

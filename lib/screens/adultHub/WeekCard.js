@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useProgress, useStories } from '../../api'
+import { Badge } from '../../components/Badge'
+import { Card } from '../../components/Card'
+import { FieldError } from '../../components/FieldError'
+import { Scene } from '../../components/Scene'
+import { SectionHeading } from '../../components/SectionHeading'
+import { Text } from '../../components/Text'
+import { colors } from '../../constants/colors'
+import { layout, spacing } from '../../constants/layout'
+import { useErrorMessage } from '../../hooks/useErrorMessage'
+
+const DEFAULT_SCENE = { theme: 'jungle', coverSpriteId: 'parrot' }
+
+/** The week's figures of `profile`, under the scene of their latest story. */
+export const WeekCard = ({ profile }) => {
+  const { t } = useTranslation()
+  const getErrorMessage = useErrorMessage()
+  const { data: progress, error } = useProgress(profile.id)
+  const { data: stories } = useStories(profile.id)
+  const { theme, coverSpriteId } = stories?.find((story) => story.coverSpriteId) ?? DEFAULT_SCENE
+  const week = progress?.week
+
+  return (
+    <Card isPadded={false}>
+      <Scene crop='banner' height={128} theme={theme} avatar={profile.avatar} spriteId={coverSpriteId} />
+      <View style={styles.body}>
+        <SectionHeading title={t('adultHub.weekTitle', { name: profile.name })}>
+          {progress && <LevelBadge lexile={progress.lexile} lexileChange={week.lexileChange} />}
+        </SectionHeading>
+        <View style={styles.figures}>
+          <Figure value={week?.minutes} unitKey='adultHub.minutes' />
+          <Figure value={week?.storiesCompleted} unitKey='adultHub.stories' />
+          <Figure value={week?.wpm} unitKey='adultHub.wpm' />
+        </View>
+        {!progress && <FieldError message={getErrorMessage(error)} />}
+      </View>
+    </Card>
+  )
+}
+
+const LevelBadge = ({ lexile, lexileChange }) => {
+  const { t } = useTranslation()
+  if (lexileChange > 0) return <Badge icon='arrow-up' label={t('adultHub.levelUp', { lexile })} />
+  return <Badge label={t('adultHub.level', { lexile })} color={colors.textSecondary} backgroundColor={colors.background} />
+}
+
+const Figure = ({ value, unitKey }) => {
+  const { t } = useTranslation()
+  const text = Number.isFinite(value) ? t('formats.number', { value }) : t('formats.missing')
+  const unit = t(unitKey, { count: value ?? 0 })
+  return (
+    <View accessible accessibilityLabel={t('formats.figure', { value: text, unit })} style={styles.figure}>
+      <Text variant='title'>{text}</Text>
+      <Text variant='caption' color={colors.textSecondary}>{unit}</Text>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  body: { paddingHorizontal: layout.cardPadding, paddingVertical: spacing.sm, gap: spacing.xs },
+  figures: { flexDirection: 'row', gap: spacing.xs },
+  figure: { flex: 1 }
+})

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Button } from '../../components/Button'
+import { ConfirmationSheet } from '../../components/ConfirmationSheet'
+import { IconTile } from '../../components/IconTile'
+import { Text } from '../../components/Text'
+import { tints } from '../../constants/colors'
+import { spacing } from '../../constants/layout'
+
+const NOTICE_ITEMS = [
+  { key: 'ai', sprite: 'robot', tint: tints.purple },
+  { key: 'sent', sprite: 'envelope', tint: tints.blue },
+  { key: 'kept', sprite: 'locked', tint: tints.orange }
+]
+
+/** The notice before the account's first profile, whose creation records the consent. */
+export const ConsentSheet = ({ isVisible, onClose, onAgree, isLoading }) => {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+
+  return (
+    <ConfirmationSheet
+      isVisible={isVisible}
+      onClose={onClose}
+      sprite='shield'
+      tint={tints.blue}
+      title={t('consent.title')}
+      message={t('consent.message')}
+      confirmLabel={t('consent.agree')}
+      onConfirm={onAgree}
+      isLoading={isLoading}
+    >
+      <View style={styles.items}>
+        {NOTICE_ITEMS.map(({ key, sprite, tint }) => (
+          <View key={key} style={styles.item}>
+            <IconTile sprite={sprite} tint={tint} size={40} />
+            <Text variant='footnote' style={styles.text}>{t(`consent.${key}`)}</Text>
+          </View>
+        ))}
+      </View>
+      <Button variant='text' size='medium' title={t('consent.readNotice')} onPress={() => navigation.navigate('Legal', { document: 'privacy' })} />
+    </ConfirmationSheet>
+  )
+}
+
+const styles = StyleSheet.create({
+  items: { gap: spacing.sm },
+  item: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1 }
+})
