@@ -363,7 +363,6 @@ def upgrade() -> None:
         "story",
         [
             "profile_id",
-            sa.literal_column("(reported_at IS NOT NULL)"),
             sa.literal_column("(completed_at IS NULL)"),
             sa.literal_column("COALESCE(completed_at, last_read_at)"),
             "id",
