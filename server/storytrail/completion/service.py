@@ -5,7 +5,6 @@ from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from storytrail.completion.reading_speed import get_median_wpm, get_story_wpm
-from storytrail.core.errors import ApiError
 from storytrail.generation.quiz_validation import QUESTION_COUNT
 from storytrail.leveling.level_change import calculate_level_change
 from storytrail.profiles.access import get_owned_profile
@@ -15,14 +14,10 @@ from storytrail.profiles.service import publish_profile_change
 from storytrail.quizzes.models import Quiz
 from storytrail.runtime.context import Context
 from storytrail.stories.access import get_owned_story
+from storytrail.stories.errors import StoryNotFinishedError
 from storytrail.stories.models import Story, StoryStatus
 from storytrail.usage_events.models import UsageEventName
 from storytrail.usage_events.service import record_usage_event
-
-
-class StoryNotFinishedError(ApiError):
-    status_code = 409
-    code = "story_not_finished"
 
 
 async def complete_story(
@@ -40,7 +35,7 @@ async def complete_story(
         story = await get_owned_story(session, account_id=account_id, story_id=story_id, for_update=True)
         if story.completed_at is not None:
             return story.completed_at
-        if story.node_count < story.length_nodes:
+        if not story.has_ending:
             raise StoryNotFinishedError(
                 f"story {story_id} has {story.node_count} of {story.length_nodes} nodes"
             )

@@ -2,9 +2,9 @@ from uuid import UUID
 
 from sqlmodel import col, func, select
 
-from storytrail.accounts.models import Account
+from storytrail.accounts.service import lock_account
 from storytrail.core.enums import Plan
-from storytrail.core.errors import NotFoundError, UnauthorizedError
+from storytrail.core.errors import NotFoundError
 from storytrail.leveling.level_change import Level, get_default_lexile
 from storytrail.profiles.access import get_owned_profile, list_uncovered_profile_ids
 from storytrail.profiles.errors import ProfileLimitReachedError, UpgradeRequiredError
@@ -80,9 +80,7 @@ async def create_profile(context: Context, *, account_id: UUID, fields: ProfileC
 
     async with context.database.begin() as session:
         # The lock makes concurrent requests count the profiles one after another.
-        account = await session.get(Account, account_id, with_for_update={"key_share": True})
-        if account is None:
-            raise UnauthorizedError(f"account {account_id} is deleted")
+        account = await lock_account(session, account_id)
         profile_count = (
             await session.exec(select(func.count()).where(Profile.account_id == account_id))
         ).one()
