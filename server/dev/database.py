@@ -1,7 +1,5 @@
-"""Creates, migrates and drops local databases. `python -m dev.database` prepares the dev database."""
+"""Creates, migrates and drops local databases."""
 
-import argparse
-import sys
 from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
@@ -58,26 +56,3 @@ def open_temporary_database() -> Iterator[str]:
         yield database_url
     finally:
         drop_database(database_url)
-
-
-def prepare_database(database_url: str, *, is_reset: bool) -> None:
-    try:
-        if is_reset:
-            drop_database(database_url)
-        psycopg.connect(database_url).close()
-    except psycopg.OperationalError:
-        create_database(database_url)
-    migrate_database(database_url)
-
-
-if __name__ == "__main__":
-    parser = argparse.ArgumentParser(description="Create the dev database if it is missing, and migrate it.")
-    parser.add_argument("--reset", action="store_true", help="drop the database first")
-    dev_database_url = DevSettings().database_url
-    try:
-        prepare_database(dev_database_url, is_reset=parser.parse_args().reset)
-    except (psycopg.OperationalError, psycopg.errors.InsufficientPrivilege) as error:
-        sys.exit(
-            f"Cannot use PostgreSQL at {make_url(dev_database_url)} ({str(error).splitlines()[0]}). "
-            "Start it, or set DATABASE_URL to a server and a role that may create databases."
-        )

@@ -75,4 +75,4 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
 @asynccontextmanager
 async def _run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     yield
-    await app.state.context.database.close()
+    await app.state.context.close()

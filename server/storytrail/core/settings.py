@@ -16,3 +16,4 @@ class Settings(DatabaseSettings):
     generation_timeout_seconds: float = Field(default=27, gt=0)
     code_requests_per_ip: int = Field(default=30, ge=1)
     worker_max_jobs: int = Field(default=300, ge=1)
+    job_queue_name: str = "storytrail"

@@ -1,6 +1,6 @@
 """What an entry point hands to routers, services and jobs."""
 
-from collections.abc import Callable
+from collections.abc import Awaitable, Callable, Sequence
 from dataclasses import dataclass
 from typing import Annotated
 
@@ -24,6 +24,8 @@ class Adapters:
     generate_sign_in_code: Callable[[], str]
     purchase_verifier: PurchaseVerifier
     file_storage: FileStorage
+    # Awaited in order when the process shuts down.
+    close_callbacks: Sequence[Callable[[], Awaitable[None]]] = ()
 
 
 @dataclass(frozen=True)
@@ -35,6 +37,11 @@ class Context:
     @property
     def clock(self) -> Clock:
         return self.adapters.clock
+
+    async def close(self) -> None:
+        for close_adapter in self.adapters.close_callbacks:
+            await close_adapter()
+        await self.database.close()
 
 
 async def get_context(connection: HTTPConnection) -> Context:
