@@ -11,6 +11,8 @@ from storytrail.leveling.tokenization import get_base_language
 
 _LIST_DIRECTORY = Path(__file__).parent / "blocklists"
 _INVISIBLE_CHARACTERS = re.compile(r"[\u00ad\u200b-\u200f\u2060\ufeff]")
+# `Er kam.Es war spät` lacks a space; it is not a domain name.
+_PERIOD_WITHOUT_SPACE = re.compile(r"\.(?=(?:Es|De|Me) )")
 _CONTACT_DETAILS = re.compile(
     r"""
     \b(?:https?|ftp)://\S+ | \bwww\.\S+ | \bmailto:\S+
@@ -38,7 +40,8 @@ class _Blocklist:
 def find_blocked_terms(text: str, language: str) -> list[str]:
     """Return the distinct blocked terms, links and contact details in `text`, case-folded."""
     blocklist = _load_blocklist(get_base_language(language))
-    folded_text = fold_text(_INVISIBLE_CHARACTERS.sub("", unicodedata.normalize("NFKC", text)))
+    visible_text = _INVISIBLE_CHARACTERS.sub("", unicodedata.normalize("NFKC", text))
+    folded_text = fold_text(_PERIOD_WITHOUT_SPACE.sub(". ", visible_text))
     terms = blocklist.terms.findall(blocklist.exceptions.sub("/", folded_text))
     return list(dict.fromkeys([*terms, *_CONTACT_DETAILS.findall(folded_text)]))
 

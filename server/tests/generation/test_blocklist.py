@@ -103,3 +103,7 @@ def test_links_and_contact_details_are_blocked(contact):
 )
 def test_ordinary_numbers_pass(text):
     assert find_blocked_terms(text, "en-US") == []
+
+
+def test_missing_space_after_a_period_is_not_a_link():
+    assert find_blocked_terms("Er kam.Es war spät.", "de") == []
