@@ -8,9 +8,9 @@ import yaml
 
 from dev.sample_generator.schemas import Locale, Plot
 from storytrail.core.enums import Language, Theme
+from storytrail.leveling.tokenization import get_base_language
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
-ENGLISH_LANGUAGES = (Language.EN_US, Language.EN_GB)
 
 
 @cache
@@ -20,20 +20,21 @@ def _read_yaml(relative_path: str) -> Any:
 
 @cache
 def load_locale(language: Language) -> Locale:
-    directory = "en" if language in ENGLISH_LANGUAGES else language
-    return Locale.model_validate(_read_yaml(f"{directory}/locale.yaml"))
+    return Locale.model_validate(_read_yaml(f"{get_base_language(language)}/locale.yaml"))
 
 
 @cache
 def load_plot(language: Language, theme: Theme) -> Plot:
     """Return the plot of `theme` in English, or the one plot of any other `language`."""
-    return Plot.model_validate(_read_yaml("en/space.yaml"))
+    directory = get_base_language(language)
+    return Plot.model_validate(_read_yaml(f"{directory}/{theme if directory == 'en' else 'plot'}.yaml"))
 
 
 @cache
 def load_variables(language: Language, theme: Theme) -> dict[str, str]:
     """Return the values of the `$variables` that depend on `theme`."""
-    return {"friend": "Bolt"}
+    vocabulary = _read_yaml(f"{get_base_language(language)}/themes.yaml")[theme]
+    return {**_read_yaml("sprites.yaml")[theme], **vocabulary}
 
 
 @cache

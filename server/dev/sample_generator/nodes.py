@@ -17,7 +17,8 @@ def build_node(request: NodeRequest) -> NodeCandidate:
         templates = list(path.plot.opening)
     else:
         templates = [path.get_consequence(path.scenes[request.node_index - 1])]
-    if request.required_words:
+    # Very long practice phrases can get a node rejected; they then move to the next node.
+    if request.required_words and request.feedback is None:
         templates.append(locale.practice_paragraphs[request.node_index])
     templates += _select_paragraphs(scene, path, request)
 

@@ -1,5 +1,7 @@
 """Schemas of the YAML files in `data/`. See docs/sample-stories.md for the format."""
 
+from pydantic import Field
+
 from storytrail.core.enums import StoryValue
 from storytrail.generation.types import FrozenModel, Premise
 
@@ -39,11 +41,11 @@ class InferenceQuestion(FrozenModel):
 class Scene(FrozenModel):
     id: str
     sprite: str
-    # The smallest `length_nodes` that includes this scene.
-    min_length: int = 5
+    # Optional scenes extend a story beyond the shortest length.
+    is_optional: bool = False
     paragraphs: tuple[Paragraph, ...]
     # Maps each choice label to the paragraph that opens the next node.
-    choices: dict[str, str] = {}
+    choices: dict[str, str] = Field(default_factory=dict)
     question: PathQuestion | None = None
 
 

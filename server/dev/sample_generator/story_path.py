@@ -1,15 +1,17 @@
 """Recovers the scenes and choices of a story from a request; the generator keeps no state."""
 
+from random import Random
+
 from dev.sample_generator.loading import load_plot
 from dev.sample_generator.rendering import TextRenderer
-from dev.sample_generator.schemas import Scene
+from dev.sample_generator.schemas import Plot, Scene
 from storytrail.generation.types import StoryRequest
 
 
 class StoryPath:
     def __init__(self, request: StoryRequest, renderer: TextRenderer) -> None:
         self.plot = load_plot(request.language, request.theme)
-        self.scenes = [scene for scene in self.plot.scenes if scene.min_length <= request.length_nodes]
+        self.scenes = _select_scenes(self.plot, request)
         self._chosen_labels = {
             scene.id: node.chosen_choice
             for scene, node in zip(self.scenes, request.earlier_nodes, strict=False)
@@ -28,3 +30,10 @@ class StoryPath:
     def get_consequence(self, scene: Scene) -> str:
         """Return the template of the paragraph that follows the choice taken in `scene`."""
         return list(scene.choices.values())[self.get_choice_index(scene.id)]
+
+
+def _select_scenes(plot: Plot, request: StoryRequest) -> list[Scene]:
+    """Return `length_nodes` scenes in plot order; `variation_seed` decides which optional ones are omitted."""
+    optional_ids = [scene.id for scene in plot.scenes if scene.is_optional]
+    omitted_ids = Random(request.variation_seed).sample(optional_ids, len(plot.scenes) - request.length_nodes)
+    return [scene for scene in plot.scenes if scene.id not in omitted_ids]

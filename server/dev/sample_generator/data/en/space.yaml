@@ -15,7 +15,7 @@ scenes:
   - id: launch
     sprite: robot
     paragraphs:
-      - Bolt needed a captain [, because] he had one <small|embarrassing> problem [He|, which was that he] got scared a lot [, and] each time he went ding [Then|before] hot toast shot from his head.
+      - Bolt needed a captain [, because] he had one <small|embarrassing> problem [He|, which was that he] got scared a lot [, and] then he went ding [, and] hot toast shot from his head.
       - $hero pulled on some boots [, and] pajamas would do for the rest [, since] there was no time to change [, for] the whole world was awake [, and] even the moon <was yawning|was yawning helplessly>.
       - value: curiosity
         text: $hero <looked at|examined> the sky again [$they|and] asked where stars could hide [That|, which] was how they saw the trail [It|that] was made of gold dust [It|and] led past Mars.
@@ -29,7 +29,7 @@ scenes:
       options: [A jar of jam, A long rope, A joke book, A red drum]
   - id: satellite
     sprite: satellite
-    min_length: 8
+    is_optional: true
     paragraphs:
       - Soon they met an old satellite [She|, who] had gone around Earth for years [She|and] saw all that went on [, so] she knew about the star [But|, but] she was <too dizzy to talk|far too dizzy to discuss it>.
       - “I have been spinning since Monday,” she <said|groaned> [“Something|, “because something] big rushed past [It|and] bumped my left wing [, and] now I cannot stop [, so] my lunch is everywhere.”
@@ -37,15 +37,15 @@ scenes:
       - They had to slow her down [But|, but] space has no brakes [, and] there is nothing to hold [, so] $hero <looked around|searched> the rocket [, while] the satellite turned a bit green.
     choices:
       Run the other way on top of her: $hero hopped on top [$they|and] ran the other way [, until] the satellite <came to a stop|creaked to a halt> [She|and] pointed with one wing [, for] the thief had gone that way [He|, and he] had purple fur.
-      Throw her a soft pillow: $hero threw a pillow [It|, which] burst on her wing [, so] she stopped in a cloud of fluff [Then|and then] she sneezed out a clue [, saying that] the thief had <very big|gigantic> feet.
+      Throw her a soft pillow: $hero threw a pillow [It|, which] burst on her wing [, so] she stopped in a cloud of fluff [Then|and then] she sneezed out a clue [, and] it seemed the thief had <very big|gigantic> feet.
       Spin the rocket to match her: $hero made the rocket spin too [, until] the satellite seemed quite still [, and] she was glad to chat [, while] Bolt <slid|tumbled> around the walls [, and] she said the thief had been shaking.
   - id: comet
     sprite: comet
-    min_length: 12
+    is_optional: true
     paragraphs:
       - A bit later the engine coughed [It|, then] said putt [It|and] went <quiet|completely silent> [, because] it was full of crumbs [, although] Bolt said he had no idea why [He|, and he] would not look at $hero.
       - Just then a comet came by [She|, who] was made of ice [She|and] had a long blue tail [, and] she was late for a party [It|that] had started a hundred years ago.
-      - “I can give you a tow,” she <called|shouted> [“But|, “but] I never stop [, and] I never slow down [, so] you will have to catch me [That|, which] no one has done yet.”
+      - “I can give you a tow,” she <called|shouted> [“But|, “but] I never stop [, and] I never slow down [, so] you will have to catch me [, and] no one has done that yet.”
       - Her tail swept toward them [It|and] filled the window with snow [, while] Bolt <hid|trembled> under the seat [, so] it was all up to $hero [, and] there would be just one chance.
     choices:
       Hook her tail with an umbrella: $hero held out an umbrella [It|, which] hooked the icy tail [, and] off they went like a sled [, while] the bumps shook out every crumb [, until] the engine <woke up|spluttered awake> again.
@@ -63,13 +63,13 @@ scenes:
     choices:
       Challenge Zib to a staring contest: $hero stared at Zib [, and] Zib stared back [But|, but] five eyes are hard to keep open [, so] the middle one blinked [, and] he had lost [, and] he waved them on [He|and] gave $hero a <gold|gleaming> medal.
       Sing Zib to sleep: $hero sang a <soft|gentle> song [, while] Bolt hummed along [, and] Zib’s eyes shut one by one [, until] he began to snore [Then|, whereupon] his hat floated off [It|and] landed on $hero.
-      Ask Zib to help with the case: $hero asked Zib for help [That|, which] no one had ever done [, so] he turned pink with <joy|delight> [He|and] opened the road at once [Then|, and then] he gave $hero his best whistle.
+      Ask Zib to help with the case: $hero asked Zib for help [, and] no one had ever done that [, so] he turned pink with <joy|delight> [He|and] opened the road at once [Then|, and then] he gave $hero his best whistle.
     question:
       prompt: What did $hero get after meeting Officer Zib?
       options: [A medal, A hat, A whistle, A pair of glasses]
   - id: market
     sprite: red-paper-lantern
-    min_length: 12
+    is_optional: true
     paragraphs:
       - Next came the Moon Market [It|, which] was lit by red lanterns [, and] you could buy anything there [, for] one shop sold square bubbles [, while] another sold <old|secondhand> thunder.
       - The lantern seller had news [, because] someone big had come by [He|and] had bought ninety lamps [But|, but] they were too <dim|feeble> [, and] off he ran.
@@ -81,7 +81,7 @@ scenes:
       Tell her about rain: $hero told her about rain [But|, but] she did not believe a word [, since] water cannot fall from the sky [She|, and she] called it a <great|marvelous> story [She|and] paid with a map.
   - id: alien
     sprite: alien
-    min_length: 8
+    is_optional: true
     paragraphs:
       - On a tiny planet they met an alien [She|, who] was called Pip [She|and] was stuck upside down [, because] she had <stepped|tumbled> in a hole [It|that] was shaped like a foot.
       - The foot was <huge|absolutely huge> [, and] a bus could park there [, and] it had seven toes [, so] Bolt counted them twice [Then|before] he went ding [, and] the toast <flew|sailed> right around the planet.
@@ -93,7 +93,7 @@ scenes:
       Tickle Pip until she floats: $hero tickled Pip’s feet [, and] she began to giggle [That|, which] filled her up like a balloon [, so] she <rose|drifted> out of the hole [She|and] waved to them from the sky.
   - id: antenna
     sprite: satellite-antenna
-    min_length: 12
+    is_optional: true
     paragraphs:
       - The last stop was a radio dish [It|that] stood on a lonely rock [It|and] listened to all of space [, so] $hero put on the headphones [, while] Bolt <turned|adjusted> the big dial.
       - First they heard Earth [, where] the whole world was counting sheep [But|, but] the sheep were <worn out|exhausted> [They|and] had stopped jumping [, so] there was a long line at the fence.
@@ -109,13 +109,11 @@ scenes:
       - The trail led into the Glass Rocks [They|, which] <shone|glittered> like jewels [They|and] crashed like pans [, and] there were thousands of them [, so] Bolt shut his eyes [He|, although he] was the one driving.
       - $hero took the wheel just in time [, as] a pink rock <flew|hurtled> past [, and] a green one took off the mirror [Then|before] a blue one knocked on the door [It|and] rolled away.
       - value: perseverance
-        text: $hero tried to find a gap [But|, but] the rocks pushed back [, and] the next try was worse [But|, yet] $hero kept going [, until] try number six got them <half way|halfway through>.
-      - value: teamwork
-        text: “You watch the left side,” said $hero [“I|, “and I] will watch the right [Then|, so that] nothing can surprise us [.”|,” and] Bolt opened one eye [, and] soon they made a <good|splendid> team.
-      - Far ahead was a dark cave [It|that] had a glow deep inside [, so] the star had to be there [But|, but] the biggest rocks were in the way [They|and] were <coming|approaching> fast.
+        text: $hero tried to find a gap [But|, but] the rocks pushed back [, and] the next try was worse [But|, yet] $hero kept going [, until] try six <worked|got them halfway>.
+      - Far ahead was a cave [It|that] had a gold glow [, so] the star was in there [But|, but] big rocks blocked the way [They|and] were <coming|approaching> fast.
       - Bolt went ding three times [, until] the toast was knee deep [, and] $hero had to think fast [, because] the rocket was only made of tin [, and] it was <not even theirs|due back on Tuesday>.
     choices:
-      Zoom through at top speed: $hero hit the red button [, and] the rocket <shot|streaked> through a gap [It|that] was just a bit too thin [, so] they reached the cave safely [But|, but] all their paint was gone.
+      Zoom through at top speed: $hero hit the red button [, and] the rocket <shot|streaked> through a gap [It|that] was just a bit too thin [, so] they reached the cave safely [But|, but] all the paint was gone.
       Get out and hop across: $hero took Bolt by the hand [, and] they hopped from rock to rock [, while] each one rang like a bell [, so] they <got to|arrived at> the cave [They|and] had played a whole tune.
       Follow a space snail: $hero spotted a space snail [It|that] knew a safe way through [, so] they <crept|inched> along behind it [They|and] reached the cave at last [, although] the rocket was covered in slime.
     question:
@@ -123,7 +121,7 @@ scenes:
       options: [The rocket lost its paint, The rocks played a tune, The rocket got slimy, The rocket lost a wing]
   - id: door
     sprite: telescope
-    min_length: 12
+    is_optional: true
     paragraphs:
       - A <big|rusty> telescope stood by the cave [It|, which] was pointed at Earth [, so] $hero had a look [, and] there was a bedroom window [It|that] had a little night light in it.
       - Someone had sat here a lot [, for] the rock was worn smooth [, and] there were drawings all around [They|that] showed lamps and candles [, while] one showed a <big|magnificent> yellow sun.
@@ -135,7 +133,7 @@ scenes:
       Climb down the chimney: $hero climbed down the chimney [, and] Bolt came next [But|, but] he was not made for climbing [, so] he <fell|clattered> the whole way [He|and] landed in a very large slipper.
   - id: lamps
     sprite: glowing-star
-    min_length: 8
+    is_optional: true
     paragraphs:
       - The cave was full of old lamps [They|that] had all burned out [, and] gold light came from the back [, where] the Bedtime Star sat in a teacup [She|and] looked <very cross|thoroughly annoyed>.
       - “You took your time,” she said [“I|, “for I] have been here all night [, and] he is very <nice|polite> to me [But|, but] he hugs too hard [, and] now one of my points is bent.”
@@ -159,7 +157,7 @@ scenes:
       - “Please do not take my star,” he <said|whimpered> [“My|, “because my] own sun went out [, and] the nights here never end [, so] I hide under my bed [But|, but] I do not fit.”
       - value: kindness
         text: A <big|gigantic> tear ran down his nose [, so] $hero climbed up his arm [$they|and] dried it with a sleeve [Then|, and then] $they sat with him [, until] the sniffs had stopped.
-      - $hero thought it over [, because] Earth needed the star [But|, but] the Grumble needed something too [, and] there had to be a way [, so] Bolt <waited|waited hopefully> [, while] the star tapped her foot.
+      - Earth needed the star [But|, but] the Grumble needed something too [, so] $hero thought it over [, while] Bolt <waited|waited hopefully> [, and] the star tapped her foot.
     choices:
       Invite the Grumble to Earth: $hero asked the Grumble to come along [, because] Earth has a sun every day [, so] he let go of the star [He|and] packed his <toothbrush|enormous toothbrush> [Then|, and then] he rode home on the roof.
       Build him a night light: $hero took a bulb from the rocket [, and] Bolt gave his spare wire [, so] they soon had a night light [It|that] <shone|glowed> like warm toast [, so] the Grumble smiled [He|and] let the star go.
@@ -171,6 +169,8 @@ scenes:
     sprite: globe-showing-americas
     paragraphs:
       - The Bedtime Star flew back to her place [She|and] shone down on Earth [, where] the cows lay down [, and] the babies stopped singing [Then|, until there] came one <big|colossal> yawn [It|that] went around the world.
+      - value: teamwork
+        text: She hung a bit crooked [, so] $hero took one side [, while] Bolt took the other [, and] they lifted together [, until] she was <just right|perfectly straight>.
       - after: grumble
         variants:
           - Now the Grumble lives next door [He|, where he] sleeps under a street lamp [, and] he works at the school [He|, where he] helps children cross the road [, and] the cars <always|absolutely always> stop.
