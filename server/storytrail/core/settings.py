@@ -15,5 +15,7 @@ class Settings(DatabaseSettings):
     # The app gives up after 30 s, so generation must answer sooner.
     generation_timeout_seconds: float = Field(default=27, gt=0)
     code_requests_per_ip: int = Field(default=30, ge=1)
-    worker_max_jobs: int = Field(default=300, ge=1)
+    max_on_demand_generations: int = Field(default=200, ge=1)
+    # One job makes up to three provider calls.
+    worker_max_jobs: int = Field(default=150, ge=1)
     job_queue_name: str = "storytrail"

@@ -1,7 +1,9 @@
 """What an entry point hands to routers, services and jobs."""
 
+import asyncio
 from collections.abc import Awaitable, Callable, Sequence
 from dataclasses import dataclass
+from functools import cached_property
 from typing import Annotated
 
 from fastapi import Depends
@@ -37,6 +39,11 @@ class Context:
     @property
     def clock(self) -> Clock:
         return self.adapters.clock
+
+    @cached_property
+    def on_demand_semaphore(self) -> asyncio.Semaphore:
+        """Bounds the provider calls that this process makes for waiting readers."""
+        return asyncio.Semaphore(self.settings.max_on_demand_generations)
 
     async def close(self) -> None:
         for close_adapter in self.adapters.close_callbacks:

@@ -1,3 +1,0 @@
-from storytrail.runtime.jobs import Job
-
-JOBS: list[Job] = []
