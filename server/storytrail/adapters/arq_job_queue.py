@@ -85,7 +85,7 @@ async def _poll_queue(context: Context, jobs: Sequence[Job], queue_name: str) ->
     """Replace the worker after each Redis error, since arq's loop ends on one."""
     is_outage_logged = False
 
-    async def log_connection(_arq_context: dict[Any, Any]) -> None:
+    async def log_connection(ctx: dict[Any, Any]) -> None:
         nonlocal is_outage_logged
         is_outage_logged = False
         logger.info("worker_connected", queue_name=queue_name)

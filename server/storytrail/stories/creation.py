@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 from math import ceil
+from typing import Any
 from uuid import UUID
 
 from sqlmodel import col, select
@@ -67,7 +68,7 @@ async def copy_story(context: Context, *, account_id: UUID, story_id: UUID) -> S
     return story
 
 
-async def _add_story(context: Context, session: AsyncSession, profile: Profile, **fields: object) -> Story:
+async def _add_story(context: Context, session: AsyncSession, profile: Profile, **fields: Any) -> Story:
     await _check_daily_limit(context, session, profile.id)
     now = context.clock.now()
     story = Story(

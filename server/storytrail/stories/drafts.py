@@ -1,7 +1,8 @@
 """Claims, generates and stores drafts. Requests and jobs share this code, so each draft is generated once."""
 
 import asyncio
-from collections.abc import Sequence
+from collections.abc import AsyncIterator, Sequence
+from contextlib import asynccontextmanager
 from datetime import timedelta
 from typing import Any
 from uuid import UUID
@@ -82,13 +83,25 @@ async def generate_or_await_draft(context: Context, draft_input: DraftInput, *, 
     `deadline` is in the event loop's time. The draft may have failed or been deleted on return.
     """
     loop = asyncio.get_running_loop()
-    if loop.time() >= deadline:
-        raise GeneratorUnavailableError("no draft became ready before the deadline")
-    if await claim_drafts(context, [draft_input], takeover_age=READER_TAKEOVER_AGE):
-        await generate_draft(context, draft_input, timeout_seconds=deadline - loop.time())
-        return
+    async with _limit_concurrency(context.on_demand_semaphore, deadline):
+        if await claim_drafts(context, [draft_input], takeover_age=READER_TAKEOVER_AGE):
+            await generate_draft(context, draft_input, timeout_seconds=deadline - loop.time())
+            return
     while loop.time() < deadline and await _is_draft_running(context, draft_input):  # noqa: ASYNC110
         await asyncio.sleep(POLL_INTERVAL_SECONDS)
+
+
+@asynccontextmanager
+async def _limit_concurrency(semaphore: asyncio.Semaphore, deadline: float) -> AsyncIterator[None]:
+    """Hold the semaphore, or raise GeneratorUnavailableError if `deadline` passes first."""
+    try:
+        await asyncio.wait_for(semaphore.acquire(), deadline - asyncio.get_running_loop().time())
+    except TimeoutError as error:
+        raise GeneratorUnavailableError("the deadline passed before generation could start") from error
+    try:
+        yield
+    finally:
+        semaphore.release()
 
 
 async def _is_draft_running(context: Context, draft_input: DraftInput) -> bool:

@@ -29,11 +29,10 @@ class Story(Record, table=True):
         CheckConstraint("length_nodes IN (5, 8, 12)", name="length_nodes"),
         Index(None, "profile_id", "completed_at"),
         Index(None, "profile_id", "created_at"),
-        # The Library's scopes and sort key, so that a page is one range of the index.
+        # The Library's sort key, so that a page is one range of the index.
         Index(
             "ix_story_library_order",
             "profile_id",
-            text("(reported_at IS NOT NULL)"),
             text("(completed_at IS NULL)"),
             text("COALESCE(completed_at, last_read_at)"),
             "id",

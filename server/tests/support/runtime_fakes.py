@@ -50,6 +50,9 @@ class FakeEventBus:
         for queue in self._queues[account_id]:
             queue.put_nowait(event)
 
+    def count_subscribers(self, account_id):
+        return len(self._queues[account_id])
+
     @asynccontextmanager
     async def subscribe(self, account_id):
         queue = asyncio.Queue()
