@@ -1,6 +1,5 @@
 """File storage in a local directory, with expiring links that the dev router serves."""
 
-import shutil
 from contextvars import ContextVar
 from datetime import timedelta
 from pathlib import Path
@@ -42,8 +41,8 @@ class LocalFileStorage:
         claims = {"key": key, "expires_at": (self._clock.now() + lifetime).timestamp()}
         return f"{_base_url.get()}dev/files/{jwt.encode(claims, self._secret, 'HS256')}"
 
-    async def delete_files(self, prefix: str) -> None:
-        shutil.rmtree(self._directory / prefix, ignore_errors=True)
+    async def delete_file(self, key: str) -> None:
+        (self._directory / key).unlink(missing_ok=True)
 
     def resolve_link(self, link_token: str) -> Path:
         try:

@@ -86,5 +86,5 @@ class FileStorage(Protocol):
     async def create_download_url(self, key: str, *, lifetime: timedelta) -> str:
         """Return a link that needs no sign-in and stops working after lifetime."""
 
-    async def delete_files(self, prefix: str) -> None:
-        """Delete every file whose key starts with prefix, which ends in a slash."""
+    async def delete_file(self, key: str) -> None:
+        """Delete the file, if it exists."""

@@ -17,7 +17,13 @@ from storytrail.subscriptions.records import (
     publish_entitlement_change,
     release_purchase,
 )
-from storytrail.subscriptions.rules import REFRESH_INTERVAL, RETRY_INTERVAL, build_entitlement, is_lapsed
+from storytrail.subscriptions.rules import (
+    REFRESH_INTERVAL,
+    RETRY_INTERVAL,
+    build_entitlement,
+    calculate_ended_refresh_time,
+    is_lapsed,
+)
 
 logger = structlog.get_logger()
 
@@ -85,6 +91,6 @@ def _end_unknown_subscription(subscription: Subscription, now: datetime) -> None
     if subscription.current_period_end <= now or is_lapsed(subscription, now):
         subscription.status = SubscriptionStatus.EXPIRED
         subscription.will_renew = False
-        subscription.refresh_at = None
+        subscription.refresh_at = calculate_ended_refresh_time(subscription.current_period_end, now)
     else:
         subscription.refresh_at = min(now + REFRESH_INTERVAL, subscription.current_period_end)

@@ -74,4 +74,9 @@ def calculate_refresh_time(purchase: Purchase, now: datetime) -> datetime | None
         return min(now + REFRESH_INTERVAL, purchase.current_period_end)
     if purchase.status == SubscriptionStatus.PAST_DUE:
         return now + PAST_DUE_REFRESH_INTERVAL
-    return now + REFRESH_INTERVAL if now < purchase.current_period_end + REFRESH_CUTOFF else None
+    return calculate_ended_refresh_time(purchase.current_period_end, now)
+
+
+def calculate_ended_refresh_time(period_end: datetime, now: datetime) -> datetime | None:
+    """An ended subscription can resume outside the app, so it is still read for a while."""
+    return now + REFRESH_INTERVAL if now < period_end + REFRESH_CUTOFF else None

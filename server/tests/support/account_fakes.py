@@ -67,6 +67,6 @@ class FakeFileStorage:
     async def create_download_url(self, key, *, lifetime):
         return f"https://files.test/{key}?lifetime={lifetime.total_seconds():.0f}"
 
-    async def delete_files(self, prefix):
+    async def delete_file(self, key):
         self._check_availability()
-        self.files = {key: content for key, content in self.files.items() if not key.startswith(prefix)}
+        self.files.pop(key, None)
