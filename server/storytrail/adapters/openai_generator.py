@@ -55,7 +55,9 @@ logger = structlog.get_logger()
 
 
 class ModelSettings(BaseSettings):
-    model_config = SettingsConfigDict(env_prefix="MODEL_", env_parse_none_str="omit", env_ignore_empty=True)
+    model_config = SettingsConfigDict(
+        env_prefix="MODEL_", env_parse_none_str="omit", env_ignore_empty=True, hide_input_in_errors=True
+    )
 
     api_key: SecretStr = Field(min_length=1)
     base_url: str = "https://api.openai.com/v1"

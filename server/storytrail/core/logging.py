@@ -32,7 +32,7 @@ def configure_logging(level: int = logging.INFO) -> None:
     structlog.configure(
         processors=[*processors, structlog.processors.JSONRenderer()],
         wrapper_class=structlog.make_filtering_bound_logger(level),
-        logger_factory=structlog.WriteLoggerFactory(),
+        logger_factory=structlog.PrintLoggerFactory(),
     )
 
     handler = logging.StreamHandler()

@@ -1,10 +1,12 @@
 """Settings that every process needs. Each adapter declares its own beside its code."""
 
 from pydantic import Field, SecretStr
-from pydantic_settings import BaseSettings
+from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
 class DatabaseSettings(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
     database_url: str
     database_pool_size: int = Field(default=10, ge=1)
 
