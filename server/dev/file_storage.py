@@ -29,7 +29,7 @@ class BaseUrlMiddleware:
 class LocalFileStorage:
     def __init__(self, directory: Path, *, secret: str, clock: Clock) -> None:
         self._directory = directory
-        self._secret = secret
+        self._link_key = jwt.Key.load(secret, "HS256")
         self._clock = clock
 
     async def write_file(self, key: str, content: bytes, *, content_type: str) -> None:
@@ -39,14 +39,14 @@ class LocalFileStorage:
 
     async def create_download_url(self, key: str, *, lifetime: timedelta) -> str:
         claims = {"key": key, "expires_at": (self._clock.now() + lifetime).timestamp()}
-        return f"{_base_url.get()}dev/files/{jwt.encode(claims, self._secret, 'HS256')}"
+        return f"{_base_url.get()}dev/files/{jwt.encode(claims, self._link_key)}"
 
     async def delete_file(self, key: str) -> None:
         (self._directory / key).unlink(missing_ok=True)
 
     def resolve_link(self, link_token: str) -> Path:
         try:
-            claims = jwt.decode(link_token, self._secret, ["HS256"], options={"require": ["key"]})
+            claims = jwt.decode(link_token, self._link_key, options={"require": ["key"]})
         except jwt.InvalidTokenError as error:
             raise NotFoundError("the link is invalid") from error
         path = self._directory / str(claims["key"])

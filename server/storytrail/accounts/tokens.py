@@ -14,7 +14,6 @@ from storytrail.core.errors import UnauthorizedError
 from storytrail.runtime.context import Context
 
 TOKEN_LIFETIME = timedelta(days=180)
-_ALGORITHM = "HS256"
 _SELECT_TOKEN_ACCOUNT = select(AuthToken.account_id).where(
     AuthToken.id == bindparam("token_id"), AuthToken.expires_at > bindparam("now")
 )
@@ -26,11 +25,15 @@ class Caller:
     token_id: UUID
 
 
+def _load_key(context: Context) -> jwt.Key:
+    return jwt.Key.load(context.settings.jwt_secret.get_secret_value(), "HS256")
+
+
 def issue_token(context: Context, session: AsyncSession, *, account_id: UUID) -> str:
     record = AuthToken(account_id=account_id, expires_at=context.clock.now() + TOKEN_LIFETIME)
     session.add(record)
     claims = {"sub": str(account_id), "jti": str(record.id), "exp": record.expires_at}
-    return jwt.encode(claims, context.settings.jwt_secret.get_secret_value(), _ALGORITHM)
+    return jwt.encode(claims, _load_key(context))
 
 
 async def authenticate_token(context: Context, token: str) -> Caller:
@@ -38,8 +41,7 @@ async def authenticate_token(context: Context, token: str) -> Caller:
         # The query below checks the expiry against the context's clock.
         claims = jwt.decode(
             token,
-            context.settings.jwt_secret.get_secret_value(),
-            [_ALGORITHM],
+            _load_key(context),
             options={"require": ["jti"], "verify_exp": False},
         )
     except jwt.InvalidTokenError as error:

@@ -11,7 +11,7 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from storytrail.adapters.store_client import (
     PLANS_BY_PRODUCT_ID,
-    PrivateKey,
+    EcPrivateKey,
     StoreReply,
     parse_account_id,
     translate_store_errors,
@@ -40,7 +40,7 @@ class AppStoreSettings(BaseSettings):
     bundle_id: str
     issuer_id: str
     key_id: str
-    private_key: PrivateKey
+    private_key: EcPrivateKey
     base_url: str = "https://api.storekit.apple.com"
     sandbox_base_url: str = "https://api.storekit-sandbox.apple.com"
 
@@ -134,7 +134,7 @@ class AppStoreClient:
             "aud": "appstoreconnect-v1",
             "bid": settings.bundle_id,
         }
-        return jwt.encode(claims, settings.private_key.get_secret_value(), "ES256", {"kid": settings.key_id})
+        return jwt.encode(claims, settings.private_key, headers={"kid": settings.key_id})
 
 
 def _build_purchase(item: _LastTransaction) -> Purchase:

@@ -9,7 +9,7 @@ from pydantic import BaseModel
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from storytrail.adapters.google_play_replies import parse_purchase
-from storytrail.adapters.store_client import PLANS_BY_PRODUCT_ID, PrivateKey, translate_store_errors
+from storytrail.adapters.store_client import PLANS_BY_PRODUCT_ID, RsaPrivateKey, translate_store_errors
 from storytrail.runtime.account_protocols import InvalidPurchaseError, Purchase
 from storytrail.runtime.protocols import Clock
 
@@ -29,7 +29,7 @@ class GooglePlaySettings(BaseSettings):
 
     package_name: str
     client_email: str
-    private_key: PrivateKey
+    private_key: RsaPrivateKey
     base_url: str = "https://androidpublisher.googleapis.com"
     token_url: str = "https://oauth2.googleapis.com/token"
 
@@ -101,7 +101,7 @@ class GooglePlayClient:
                 settings.token_url,
                 data={
                     "grant_type": "urn:ietf:params:oauth:grant-type:jwt-bearer",
-                    "assertion": jwt.encode(claims, settings.private_key.get_secret_value(), "RS256"),
+                    "assertion": jwt.encode(claims, settings.private_key),
                 },
             )
             reply = _TokenReply.model_validate_json(response.raise_for_status().content)

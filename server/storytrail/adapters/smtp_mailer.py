@@ -34,6 +34,7 @@ class SmtpMailer:
     def __init__(self, settings: SmtpSettings, clock: Clock) -> None:
         self._settings = settings
         self._clock = clock
+        self._sender_domain = settings.sender.email.rpartition("@")[2]
 
     async def send_mail(self, mail: Mail) -> None:
         settings = self._settings
@@ -42,6 +43,8 @@ class SmtpMailer:
                 self._build_message(mail),
                 hostname=settings.host,
                 port=settings.port,
+                # The default needs a DNS lookup of the host name for each mail.
+                local_hostname=self._sender_domain,
                 username=settings.username,
                 password=settings.password.get_secret_value() if settings.password else None,
                 use_tls=settings.security == "tls",
@@ -51,17 +54,16 @@ class SmtpMailer:
         except (aiosmtplib.SMTPException, OSError) as error:
             if _is_address_refused(error, mail.recipient):
                 raise InvalidEmailError("the mail server refused the address") from error
-            logger.error("mail_unavailable", exc_info=error)
+            logger.error("mail_unavailable", error=type(error).__name__)
             raise MailUnavailableError("the mail server did not accept the mail") from error
 
     def _build_message(self, mail: Mail) -> EmailMessage:
-        sender = self._settings.sender
         message = EmailMessage()
-        message["From"] = str(sender)
+        message["From"] = str(self._settings.sender)
         message["To"] = mail.recipient
         message["Subject"] = mail.subject
         message["Date"] = format_datetime(self._clock.now())
-        message["Message-ID"] = make_msgid(domain=sender.email.rpartition("@")[2])
+        message["Message-ID"] = make_msgid(domain=self._sender_domain)
         message["Auto-Submitted"] = "auto-generated"
         message.set_content(mail.text, cte="quoted-printable")
         return message

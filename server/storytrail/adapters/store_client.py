@@ -7,8 +7,7 @@ from uuid import UUID
 
 import httpx
 import jwt
-from cryptography.hazmat.primitives.serialization import load_pem_private_key
-from pydantic import AfterValidator, BaseModel, ConfigDict, SecretStr, ValidationError
+from pydantic import BaseModel, ConfigDict, PlainValidator, ValidationError
 from pydantic.alias_generators import to_camel
 
 from storytrail.core.enums import Plan
@@ -20,14 +19,16 @@ PLANS_BY_PRODUCT_ID = {
 }
 
 
-def _check_private_key(key: SecretStr) -> SecretStr:
+def _load_private_key(algorithm: str, pem: str) -> jwt.Key:
     """Accept `\\n` for a line break, since many environments hold only one line per value."""
-    pem = key.get_secret_value().replace("\\n", "\n")
-    load_pem_private_key(pem.encode(), password=None)
-    return SecretStr(pem)
+    try:
+        return jwt.Key.load(pem.replace("\\n", "\n"), algorithm)
+    except jwt.InvalidKeyError as error:
+        raise ValueError(f"must be a PEM private key for {algorithm}") from error
 
 
-PrivateKey = Annotated[SecretStr, AfterValidator(_check_private_key)]
+EcPrivateKey = Annotated[jwt.Key, PlainValidator(lambda pem: _load_private_key("ES256", pem))]
+RsaPrivateKey = Annotated[jwt.Key, PlainValidator(lambda pem: _load_private_key("RS256", pem))]
 
 
 class StoreReply(BaseModel):

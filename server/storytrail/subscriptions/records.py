@@ -43,7 +43,7 @@ async def find_owner_id(session: AsyncSession, purchase: Purchase) -> UUID | Non
 
 async def release_purchase(session: AsyncSession, purchase: Purchase, *, owner_id: UUID) -> list[UUID]:
     """End the subscription of any account but the owner that holds purchase, and return those accounts."""
-    result = await session.scalars(
+    result = await session.exec(
         update(Subscription)
         .where(
             col(Subscription.store) == purchase.store,
@@ -53,7 +53,7 @@ async def release_purchase(session: AsyncSession, purchase: Purchase, *, owner_i
         .values(external_id=None, status=SubscriptionStatus.EXPIRED, will_renew=False, refresh_at=None)
         .returning(col(Subscription.account_id))
     )
-    return list(result)
+    return list(result.scalars())
 
 
 def build_subscription(

@@ -7,11 +7,11 @@ from tests.support.store_server import APPLE_KEY, GOOGLE_KEY, export_pem
 REQUIRED_SETTINGS = {
     "SMTP_HOST": "127.0.0.1",
     "SMTP_SENDER": "Storytrail <codes@example.com>",
-    "APP_STORE_BUNDLE_ID": "app.storytrail",
+    "APP_STORE_BUNDLE_ID": "com.storytrail.app",
     "APP_STORE_ISSUER_ID": "issuer",
     "APP_STORE_KEY_ID": "KEY",
     "APP_STORE_PRIVATE_KEY": export_pem(APPLE_KEY),
-    "GOOGLE_PLAY_PACKAGE_NAME": "app.storytrail",
+    "GOOGLE_PLAY_PACKAGE_NAME": "com.storytrail.app",
     "GOOGLE_PLAY_CLIENT_EMAIL": "server@example.com",
     "GOOGLE_PLAY_PRIVATE_KEY": export_pem(GOOGLE_KEY).replace("\n", "\\n"),
     "S3_ENDPOINT_URL": "http://127.0.0.1",

@@ -19,6 +19,12 @@ async def test_sandbox_purchase_is_accepted(subscribe, read_entitlement):
     assert await read_entitlement("isEntitled") == (True,)
 
 
+async def test_refused_api_key_is_not_mistaken_for_an_unknown_purchase(store_server, account, post_purchase):
+    store_server.failures["read_production"] = 401
+
+    assert (await post_purchase(store_server.add_subscription(account.id))).status_code == 503
+
+
 async def test_upgrade_changes_the_plan(subscribe, post_purchase):
     subscription = await subscribe(plan="individual")
     subscription.plan = "family"

@@ -7,7 +7,7 @@ from cryptography.hazmat.primitives.asymmetric import ec
 
 GRACE_PERIOD = timedelta(days=16)
 
-_SIGNING_KEY = ec.generate_private_key(ec.SECP256R1())
+_SIGNING_KEY = jwt.Key.load(ec.generate_private_key(ec.SECP256R1()), "ES256")
 _APP_STORE_STATUSES = {"trial": 1, "active": 1, "expired": 2, "hold": 3, "grace": 4, "refunded": 5}
 _GOOGLE_PLAY_STATES = {
     "trial": "ACTIVE",
@@ -21,7 +21,7 @@ _GOOGLE_PLAY_STATES = {
 
 
 def sign_payload(payload):
-    return jwt.encode(payload, _SIGNING_KEY, "ES256")
+    return jwt.encode(payload, _SIGNING_KEY)
 
 
 def _to_milliseconds(timestamp):

@@ -16,7 +16,7 @@ from starlette.routing import Route
 
 from tests.support.store_replies import build_app_store_reply, build_google_play_reply
 
-APP_ID = "app.storytrail"
+APP_ID = "com.storytrail.app"
 APPLE_KEY = ec.generate_private_key(ec.SECP256R1())
 GOOGLE_KEY = rsa.generate_private_key(65537, 2048)
 HANG = object()
@@ -68,7 +68,7 @@ class StoreServer:
     def reset(self, clock):
         self._clock = clock
         self.subscriptions = {}
-        # By operation (read, acknowledge, cancel): an HTTP status code or HANG.
+        # By operation (read, read_production, acknowledge, cancel): an HTTP status code or HANG.
         self.failures = {}
         self.read_count = 0
         self.access_tokens = []
@@ -96,10 +96,15 @@ class StoreServer:
     async def _read_app_store(self, request):
         token = _get_bearer_token(request)
         claims = jwt.decode(
-            token, APPLE_KEY.public_key(), ["ES256"], _JWT_OPTIONS, audience="appstoreconnect-v1"
+            token,
+            jwt.Key.load(APPLE_KEY.public_key(), "ES256"),
+            options=_JWT_OPTIONS,
+            audience="appstoreconnect-v1",
         )
         if claims["bid"] != APP_ID or jwt.get_unverified_header(token)["kid"] != "KEY":
             raise HTTPException(401)
+        if status_code := self.failures.get(f"read_{request.path_params['environment']}"):
+            raise HTTPException(status_code)
         subscription = await self._find_subscription(request, "read")
         if subscription.environment != request.path_params["environment"]:
             return JSONResponse({"errorCode": 4040010, "errorMessage": "Transaction id not found."}, 404)
@@ -108,7 +113,10 @@ class StoreServer:
     async def _issue_access_token(self, request):
         form = parse_qs((await request.body()).decode())
         claims = jwt.decode(
-            form["assertion"][0], GOOGLE_KEY.public_key(), ["RS256"], _JWT_OPTIONS, audience=str(request.url)
+            form["assertion"][0],
+            jwt.Key.load(GOOGLE_KEY.public_key(), "RS256"),
+            options=_JWT_OPTIONS,
+            audience=str(request.url),
         )
         assert form["grant_type"] == ["urn:ietf:params:oauth:grant-type:jwt-bearer"]
         assert claims["scope"] == "https://www.googleapis.com/auth/androidpublisher"
