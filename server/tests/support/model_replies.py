@@ -54,7 +54,7 @@ def build_moderation(input_count, scores=None, *, is_flagged=False):
     }
 
 
-def answer_completion_request(body):
+def answer_completion_request(body, *, finish_reason="stop"):
     """Return a completion with valid content for what the prompt and the schema in `body` ask."""
     instructions, data_json = (message["content"] for message in body["messages"])
     language = re.search(r"Write every string in [\w ]+ \(([\w-]+)\)", instructions)[1]
@@ -66,7 +66,8 @@ def answer_completion_request(body):
     else:
         lexile = int(re.search(r"The level is (\d+)L", instructions)[1])
         content = _write_node(language, lexile, json.loads(data_json), properties)
-    return build_completion(content, prompt_length=len(instructions) + len(data_json))
+    prompt_length = len(instructions) + len(data_json) + len(json.dumps(body["response_format"]))
+    return build_completion(content, finish_reason=finish_reason, prompt_length=prompt_length)
 
 
 def _write_node(language, lexile, data, properties):
