@@ -10,7 +10,7 @@ from dataclasses import dataclass
 
 WORDING_PATTERN = re.compile(r"<([^|>]*)\|([^>]*)>")
 # The lead may start with a terminator, which replaces the default period and may close a quotation.
-BOUNDARY_PATTERN = re.compile(r" \[(?:(\s?[.!?](?:\s?»|[”“])?)? ?([^|\]]*)\|)?([^\]]*)\] ")
+BOUNDARY_PATTERN = re.compile(r" \[(?:(\s?[.!?](?:\s?»|[”“])?)? ?([^|\]]*)\|)?([^\]]*)\]")
 SENTENCE_START_PATTERN = re.compile(r"^([“„«¡¿\s]*)(\w)")
 
 
@@ -38,12 +38,12 @@ def parse_clauses(paragraphs: Sequence[str]) -> list[Clause]:
         clauses.append(Clause("\n\n" + capitalize_sentence(first_text), None, len(first_text.split())))
         for index in range(0, len(groups), 4):
             terminator, lead, connector, text = groups[index : index + 4]
-            sentence_start = capitalize_sentence(f"{lead} {text}" if lead else text)
+            sentence_start = capitalize_sentence(lead + text if lead else text.lstrip())
             separator = " " if connector[:1].isalpha() else ""
             clauses.append(
                 Clause(
                     split_text=f"{terminator or '.'} {sentence_start}",
-                    joined_text=f"{separator}{connector} {text}",
+                    joined_text=f"{separator}{connector}{text}",
                     word_count=len(sentence_start.split()),
                 )
             )

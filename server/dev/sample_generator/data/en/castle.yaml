@@ -109,7 +109,7 @@ scenes:
       - The tower had a hundred steps [, and] halfway up hung the bell [, where] a troll held the rope [He|and] <checked|squinted at> his watch [It|, which] said almost noon.
       - value: perseverance
         text: The steps were <slick|slippery> with magic [, so] $hero slid back down [But $they|but] got up again [$they|and] crawled on [, until] $they reached the troll.
-      - “I am never late,” he <said|rumbled> [“I|, “and I] have rung it for ninety years [, and] I never get a day off [, so] I have never had lunch [, because] lunch is at noon [That|, which] is a <shame|terrible shame>.”
+      - “I am never late,” he <said|rumbled> [“I|, “and I] ring it every day [, so] I have never had lunch [, because] lunch is at noon [That|, which] is a <shame|terrible shame>.”
       - value: honesty
         text: Fizz said it was a holiday [But|, but] that was not true [, so] $hero told the real story [, and] the troll <nodded|nodded thoughtfully> [But|, but] a job was a job.
       - One bong would set the spell [, and] the king would honk forever [, so] Fizz <shook|trembled> all over [, while] the troll spat on his hands [He|and] got ready.

@@ -148,7 +148,7 @@ scenes:
   - id: clock
     sprite: fire-engine
     paragraphs:
-      - The kite hit the town hall clock [, where] the pizza stuck on the big hand [, and] it was ten to six [, so] a fire engine <came|came wailing> [, and] Chief Bell took $hero up the ladder.
+      - The kite hit the town clock [, where] the pizza got stuck [It|and] hung from the big hand [, so] a fire engine <came|came wailing> [, and] Chief Bell took $hero up the ladder.
       - after: shop
         variants:
           - The crust was still hot [, and] the chief could not hold it [But|, but] $hero had the oven gloves [$they|and] <got|eased> it off the hand [, while] the crowd held its breath.
@@ -156,7 +156,7 @@ scenes:
           - The ladder was a bit too short [But|, but] $hero had the bread stick [$they|and] <poked|nudged> the pizza free [, so] it slid to the ledge [, while] the crowd held its breath.
       - value: perseverance
         text: The cheese was stuck to the clock [, so] $hero pulled [But|, but] it just <got long|stretched> [, and] $they pulled again [$they|and] did not stop [, until] the last string snapped.
-      - “We have a problem,” <said|muttered> the chief [“It|, “because it] will not fit in my engine [, and] the party is across town [, and] we have just five minutes [.”|,” and] Noodle <howled|howled miserably> below.
+      - “We have a problem,” <said|muttered> the chief [“It|, “because it] will not fit in my engine [, and] the party is across town [, and] it is nearly six [.”|,” and] Noodle <howled|howled miserably> below.
       - $hero could see the whole city [, and] there was Nonna’s roof garden [, where] a tiny lady sat in a chair [, while] the wind <pulled|tugged> at the kite [, and] the square filled with people.
     choices:
       Fly the pizza there by kite: $hero held the kite [, and] the chief clipped on a safety line [Then|before] they <sailed|glided> over the roofs [, and] Noodle swung below [, until] they landed at Nonna’s feet.
@@ -180,7 +180,7 @@ scenes:
         variants:
           - $hero needed a gift [, so] $they gave her the bus ticket [, and] Nonna was <very glad|delighted> [She|, because she] had plans for Monday [, and] they were nobody’s business.
           - $hero needed a gift [, so] $they gave her the driver’s cap [, and] Nonna put it on <at once|immediately> [She|and] asked where the bus was parked [, so] someone hid the keys.
-          - $hero needed a gift [, so] $they gave her the balloon [, and] Nonna was <very glad|delighted> [She|, because she] had lost one just like it [That|, although that] was ninety years ago.
+          - $hero needed a gift [, so] $they gave her the balloon [, and] Nonna was <very glad|delighted> [She|, because she] had lost one once [That|, although that] was ninety years ago.
       - One slice was left [But|, but] soon the plate was bare [, and] Noodle lay under the table [He|, where he] had a <new|triangular> bump [He|and] blamed his nose.
 inference_questions:
   - prompt: What happened to the last slice?

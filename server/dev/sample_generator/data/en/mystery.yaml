@@ -168,7 +168,7 @@ scenes:
   - id: ending
     sprite: puzzle-piece
     paragraphs:
-      - Now it all made sense [, because] no one broke in [, and] no one left prints [, and] someone had sore wings [, so] the puzzle was <done|finally complete>.
+      - Now it all made sense [, because] no one broke in [, and] no one left prints [, and] someone had sore wings [, so] the pieces all fit [, and] the puzzle was <done|finally complete>.
       - value: teamwork
         text: There were three hundred spoons [, so] $hero made a team [, and] the mouse dried [, while] the cuckoo counted [, until] they were all <back|safely back>.
       - after: attic
