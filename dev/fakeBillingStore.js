@@ -13,7 +13,7 @@ export const STORE_MODES = ['trialing', 'expired', 'refuse', 'timeout', 'pending
  *
  * @returns {import('../lib/services/billingStore').BillingStore}
  */
-export function createFakeBillingStore ({ billingStore: { name }, tokenStorage }) {
+export function createFakeBillingStore ({ tokenStorage }) {
   const mode = createObservable('trialing')
   const changeCount = createObservable(0)
 
@@ -42,13 +42,13 @@ export function createFakeBillingStore ({ billingStore: { name }, tokenStorage }
     const plan = productId.split('.')[1]
     const status = mode.get() === 'expired' ? 'expired' : offerToken
     const isPending = mode.get() === 'pending'
-    const storePurchase = { productId, purchaseToken: `dev:${plan}:${status}:${accountId}`, isPending, isFinished: false }
+    const storePurchase = { productId, purchaseToken: `dev:${plan}:${status}:${accountId}`, isPending, isCurrent: status !== 'expired', isFinished: false }
     await savePurchases([storePurchase])
     return isPending ? { status: 'pending' } : { status: 'purchased', purchase: storePurchase }
   }
 
   return {
-    name,
+    name: 'app_store',
     getOffers,
     purchase,
     getPurchases,

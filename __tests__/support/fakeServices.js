@@ -13,7 +13,7 @@ export function createFakeTokenStorage (initialCredentials) {
 }
 
 export function buildStorePurchase (overrides) {
-  return { productId: 'storytrail.family.monthly', purchaseToken: 'purchase-1', isPending: false, isFinished: false, ...overrides }
+  return { productId: 'storytrail.family.monthly', purchaseToken: 'purchase-1', isPending: false, isCurrent: true, isFinished: false, ...overrides }
 }
 
 /** A store that sells both plans with a trial and accepts every purchase. */

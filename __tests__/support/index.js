@@ -1,3 +1,4 @@
+export * from './appState'
 export * from './factories'
 export * from './fakeServer'
 export * from './fakeServices'

@@ -11,7 +11,7 @@ const getSortTime = story => Date.parse(story.completedAt ?? story.lastReadAt ??
 
 /** The server's order, repeated here because offline writes change it: unfinished first, then the most recent. */
 function compareLibraryOrder (first, second) {
-  return Number(first.status === 'completed') - Number(second.status === 'completed') || getSortTime(second) - getSortTime(first)
+  return Number(Boolean(first.completedAt)) - Number(Boolean(second.completedAt)) || getSortTime(second) - getSortTime(first)
 }
 
 /** A story that moves between two page requests appears in both; the later page is the newer. */
@@ -30,7 +30,7 @@ function prefetchStories (session, summaries) {
     const cached = session.queryClient.getQueryData(queryKeys.story(summary.id))
     const shouldFetch = cached
       ? ['nodeCount', 'currentNodeIndex', 'status'].some(field => cached[field] !== summary[field])
-      : index < MAX_PREFETCHED_STORIES && summary.status !== 'completed' && summary.nodeCount > 0
+      : index < MAX_PREFETCHED_STORIES && !summary.completedAt && summary.nodeCount > 0
     if (shouldFetch) session.queryClient.prefetchQuery({ ...getStoryQuery(session, summary.id), staleTime: 0 })
   })
 }

@@ -12,6 +12,7 @@ import { ApiError } from '../api/errors'
  * @property {string} productId
  * @property {string} purchaseToken The App Store transaction id or the Google Play purchase token.
  * @property {boolean} isPending Awaiting approval or payment.
+ * @property {boolean} isCurrent False for an App Store transaction whose period has ended.
  * @property {boolean} isFinished Finished (App Store) or acknowledged (Google Play).
  *
  * @typedef {object} BillingStore

@@ -73,7 +73,7 @@ export function createSubscriptionService ({ api, accountId, billingStore, openU
   /** Resolves with the outcome `entitled`, `unconfirmed`, `pending` or `cancelled`; rejects when refused. */
   async function purchase (plan) {
     // A plan that the buyer already pays for must not be sold again, for this account or beside another one's.
-    const ownedPurchases = await getSettledPurchases()
+    const ownedPurchases = (await getSettledPurchases()).filter(({ isCurrent }) => isCurrent)
     const blockingError = (await deliverPurchases(ownedPurchases)).find(({ code }) => code !== 'invalid_purchase')
     if (blockingError) throw blockingError
     const entitlement = await getEntitlement()
