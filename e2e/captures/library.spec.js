@@ -58,16 +58,19 @@ test('story setup and loader', async ({ page, app, family, t, capture }) => {
   await openSetup()
   await capture('story-setup')
 
-  await page.route(NODES_URL, () => {})
+  await page.route(STORIES_URL, () => {})
   await submitSetup()
   await capture('story-loader')
 
-  await app.getButton(t('common.close')).click()
-  await openSetup()
-  await page.getByRole('radio', { name: t('themes.jungle') }).click()
-  await submitSetup()
-  await capture('story-loader-jungle')
+  for (const theme of ['ocean', 'jungle', 'castle', 'city', 'mystery']) {
+    await app.getButton(t('common.close')).click()
+    await openSetup()
+    await page.getByRole('radio', { name: t(`themes.${theme}`) }).click()
+    await submitSetup()
+    await capture(`story-loader-${theme}`)
+  }
 
+  await page.route(STORIES_URL, route => route.continue())
   await page.route(NODES_URL, replyError(502, 'generation_failed'))
   await app.getButton(t('common.close')).click()
   await openSetup()

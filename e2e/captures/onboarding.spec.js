@@ -31,7 +31,7 @@ test('sign-in', async ({ page, app, t, capture }) => {
   await submitWrongCode()
   await capture('sign-in-wrong-code')
 
-  for (let failureCount = 1; failureCount < 5; failureCount++) await submitWrongCode()
+  for (let failureCount = 1; failureCount <= 5; failureCount++) await submitWrongCode()
   await capture('sign-in-locked')
 })
 

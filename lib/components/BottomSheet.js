@@ -14,7 +14,7 @@ const SLIDE_DISTANCE = 320
  * A modal sheet at the bottom of the window. The scrim, Android's back button and the screen reader's escape
  * gesture call `onClose`. It builds on Overlay, because the library's BottomSheet does not avoid the keyboard.
  */
-export const BottomSheet = ({ isVisible, onClose, backgroundColor = colors.surface, children, style }) => {
+export const BottomSheet = ({ isVisible, onClose, isDimmed = true, backgroundColor = colors.surface, children, style }) => {
   const insets = useSafeAreaInsets()
   // A modal would otherwise stay on top of an adult gate that has closed again.
   const { isClosed: isGateClosed } = useAdultGate()
@@ -26,9 +26,17 @@ export const BottomSheet = ({ isVisible, onClose, backgroundColor = colors.surfa
   }, [isVisible, offset])
 
   return (
-    <Overlay fullScreen statusBarTranslucent navigationBarTranslucent animationType='fade' isVisible={isVisible && !isGateClosed} onBackdropPress={onClose}>
+    <Overlay
+      fullScreen
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType='fade'
+      isVisible={isVisible && !isGateClosed}
+      onBackdropPress={onClose}
+      backdropStyle={[!isDimmed && styles.undimmedBackdrop]}
+    >
       <Pressable testID='sheet-scrim' accessible={false} tabIndex={-1} onPress={onClose} style={[styles.scrim, { minHeight: insets.top + spacing.xl }]} />
-      <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, { backgroundColor }, slideStyle]}>
+      <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, !isDimmed && styles.undimmedSheet, { backgroundColor }, slideStyle]}>
         <View style={styles.handle} />
         <ScrollView
           keyboardShouldPersistTaps='handled'
@@ -45,6 +53,8 @@ export const BottomSheet = ({ isVisible, onClose, backgroundColor = colors.surfa
 const styles = StyleSheet.create({
   scrim: { flexGrow: 1 },
   sheet: { ...contentColumn, flexShrink: 1, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+  undimmedBackdrop: { backgroundColor: colors.transparent },
+  undimmedSheet: { boxShadow: '0 -4px 24px #16335B40' },
   handle: { alignSelf: 'center', width: 44, height: 5, marginVertical: 10, borderRadius: radii.pill, backgroundColor: '#7F8BA066' },
   content: { paddingHorizontal: layout.screenPadding, paddingTop: spacing.xxs }
 })

@@ -24,10 +24,9 @@ export const Chip = ({ label, isSelected = false, onPress, sprite, avatar, varia
       disabled={disabled}
       onPress={onPress}
       style={styles.touchable}
-      containerStyle={style}
+      containerStyle={[style]}
       buttonStyle={[styles[variant], isSelected && styles[`${variant}Selected`], avatar && styles.withAvatar]}
-      titleStyle={isSolid && isSelected ? styles.inverseTitle : undefined}
-      disabledTitleStyle={styles.disabledTitle}
+      titleStyle={[isSolid && isSelected && styles.inverseTitle]}
     >
       {sprite && <Sprite name={sprite} size={22} />}
       {avatar && <Avatar avatar={avatar} size={40} />}
@@ -44,6 +43,5 @@ const styles = StyleSheet.create({
   solid: { backgroundColor: colors.surface, ...shadow },
   solidSelected: { backgroundColor: colors.dark },
   withAvatar: { minHeight: 52, paddingLeft: 6 },
-  inverseTitle: { color: colors.textInverse },
-  disabledTitle: { color: colors.textSecondary }
+  inverseTitle: { color: colors.textInverse }
 })

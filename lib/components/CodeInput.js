@@ -44,5 +44,5 @@ const removeNonDigits = text => text.replace(/\D/g, '')
 const styles = StyleSheet.create({
   container: { alignSelf: 'stretch' },
   // iOS sends no touches to a view with an opacity below 0.01, and the paste menu needs them.
-  input: { position: 'absolute', width: '100%', height: '100%', opacity: 0.02, color: colors.transparent }
+  input: { position: 'absolute', width: '100%', height: '100%', opacity: 0.02, color: colors.transparent, outlineStyle: 'solid', outlineWidth: 0 }
 })

@@ -7,17 +7,16 @@ import { Sprite } from './Sprite'
 
 const CANVAS = { width: 320, height: 250 }
 const BLOB_WIDTH = 250
-const COMPACT_SCALE = 0.64
 const BLOB_PATH = 'M160 8C232 8 287 54 287 120C287 192 232 242 160 242C86 242 35 192 35 120C35 56 90 8 160 8Z'
 const SPARKLE_PATH = 'M0-10Q1.600-1.600 10 0Q1.600 1.600 0 10Q-1.600 1.600-10 0Q-1.600-1.600 0-10Z'
 
 /**
  * A `sprite`, or `children`, on a tinted shape with sparkles. `size` is the shape's width. `children` are laid
- * out for a `size` of 250 and scale with it. If `isResponsive`, a short window shrinks it all.
+ * out for a `size` of 250 and scale with it. If `isResponsive`, it also scales with the window.
  */
 export const Illustration = ({ sprite, accentSprite, tint = tints.orange, size = BLOB_WIDTH, isResponsive = true, children, style }) => {
-  const isCompact = useWindowDimensions().height < layout.compactHeight && isResponsive
-  const scale = (size / BLOB_WIDTH) * (isCompact ? COMPACT_SCALE : 1)
+  const { height } = useWindowDimensions()
+  const scale = (size / BLOB_WIDTH) * (isResponsive ? getWindowScale(height) : 1)
 
   return (
     <ScaledView {...CANVAS} scale={scale} style={style}>
@@ -36,6 +35,11 @@ export const Illustration = ({ sprite, accentSprite, tint = tints.orange, size =
       </View>
     </ScaledView>
   )
+}
+
+const getWindowScale = windowHeight => {
+  if (windowHeight < layout.compactHeight) return 0.64
+  return windowHeight > layout.tallHeight ? 1.25 : 1
 }
 
 const styles = StyleSheet.create({

@@ -19,7 +19,7 @@ export const ListRow = ({
       onPress={onPress}
       accessibilityLabel={accessibilityLabel}
       style={[styles.row, style]}
-      containerStyle={hasDivider && styles.divider}
+      containerStyle={[hasDivider && styles.divider]}
     >
       {left}
       {(sprite || icon) && <IconTile sprite={sprite} icon={icon} color={color} tint={isDestructive ? colors.errorContainer : tint} />}

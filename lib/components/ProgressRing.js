@@ -51,7 +51,7 @@ export const ProgressRing = ({
       </Svg>
       {isComplete
         ? <Icon name='check' size={size * 0.36} color={colors.success} />
-        : <Text allowFontScaling={false} style={[styles.label, { fontSize: Math.min(15, radius * 2.9 / Math.max(label.length, 3.6)) }]}>{label}</Text>}
+        : <Text allowFontScaling={false} style={[styles.label, { fontSize: Math.min(15, radius * 2.7 / Math.max(label.length, 3.4)) }]}>{label}</Text>}
     </View>
   )
 }

@@ -16,24 +16,28 @@ const GROUP_COSTUMES = ['jungle', 'castle', 'city', 'mystery', 'space']
 
 // `groundDepth` is shown below the figures' feet. Figures shrink until `minHeight` fits.
 const crops = {
-  full: { groundDepth: 40, minHeight: 255, heroLeft: 66, spriteRight: 44, hasStaticSprites: true },
-  bare: { groundDepth: 40, minHeight: 255, heroLeft: 66, spriteRight: 44, hasStaticSprites: false },
-  card: { groundDepth: 14, minHeight: 200, heroLeft: 66, spriteRight: 44, hasStaticSprites: true },
-  banner: { groundDepth: 14, minHeight: 180, heroLeft: 68, spriteRight: 80, hasStaticSprites: false }
+  full: { groundDepth: 40, minHeight: 255, heroLeft: 66, spriteRight: 44 },
+  card: { groundDepth: 14, minHeight: 200, heroLeft: 66, spriteRight: 44 },
+  banner: { groundDepth: 14, minHeight: 180, heroLeft: 68, spriteRight: 80 }
 }
 
 /**
- * A theme's picture with the hero and a node's sprite. It fills its parent's width, and extends the sky
- * upward when `height` exceeds the background. `avatars` draws a row of heroes instead of one.
+ * A theme's picture with the hero and a node's sprite. It fills its parent's width. When `height` exceeds the
+ * background, an open sky continues upward and any other background is enlarged.
+ * `avatars` draws a row of heroes instead of one.
  *
- * @param {'full'|'bare'|'card'|'banner'} props.crop
+ * @param {'full'|'card'|'banner'} props.crop
  */
-export const Scene = ({ theme, avatar, avatars, spriteId, spriteScale = 1, height, crop = 'full', testID, children, style }) => {
+export const Scene = ({
+  theme, avatar, avatars, spriteId, spriteScale = 1, height, crop = 'full', hasStaticSprites = crop !== 'banner', testID, children, style
+}) => {
   const [width, setWidth] = useState(BACKGROUND.width)
-  const { groundDepth, minHeight, heroLeft, spriteRight, hasStaticSprites } = crops[crop]
-  const backgroundScale = width / BACKGROUND.width
-  const scale = Math.min(backgroundScale, height / minHeight, MAX_FIGURE_SCALE)
+  const { groundDepth, minHeight, heroLeft, spriteRight } = crops[crop]
+  const { skyColor, hasOpenSky, staticSprites } = themes[theme]
+  const widthScale = width / BACKGROUND.width
+  const scale = Math.min(widthScale, height / minHeight, MAX_FIGURE_SCALE)
   const groundOffset = groundDepth * scale
+  const backgroundScale = hasOpenSky ? widthScale : Math.max(widthScale, (height - groundOffset) / BACKGROUND.groundY)
   const backgroundBottom = groundOffset - (BACKGROUND.height - BACKGROUND.groundY) * backgroundScale
   const heroBottom = groundOffset - HERO.depthBelowGround * scale
   const margin = (width - BACKGROUND.width * scale) / 2
@@ -42,10 +46,10 @@ export const Scene = ({ theme, avatar, avatars, spriteId, spriteScale = 1, heigh
   const handleLayout = event => setWidth(event.nativeEvent.layout.width || width)
 
   return (
-    <View testID={testID} onLayout={handleLayout} style={[styles.scene, { height, backgroundColor: themes[theme].skyColor }, style]}>
-      <View style={[styles.layer, { bottom: backgroundBottom }]}>
-        <VectorImage xml={backgrounds[theme]} width={width} height={BACKGROUND.height * backgroundScale} />
-        {hasStaticSprites && themes[theme].staticSprites.map(({ name, x, y, size }) => (
+    <View testID={testID} onLayout={handleLayout} style={[styles.scene, { height, backgroundColor: skyColor }, style]}>
+      <View style={[styles.layer, { left: (width - BACKGROUND.width * backgroundScale) / 2, bottom: backgroundBottom }]}>
+        <VectorImage xml={backgrounds[theme]} width={BACKGROUND.width * backgroundScale} height={BACKGROUND.height * backgroundScale} />
+        {hasStaticSprites && staticSprites.map(({ name, x, y, size }) => (
           <Sprite key={name} name={name} size={size * backgroundScale} style={[styles.layer, { left: x * backgroundScale, top: y * backgroundScale }]} />
         ))}
       </View>

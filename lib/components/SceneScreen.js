@@ -8,6 +8,7 @@ import { ContentScrollView } from './ContentScrollView'
 
 const REFERENCE_WINDOW_HEIGHT = 844
 const MIN_SCENE_HEIGHT = 180
+const SCENE_GROWTH_RATIO = 0.85
 const SHEET_OVERLAP = 28
 
 /**
@@ -49,11 +50,9 @@ export const SceneScreen = ({
   )
 }
 
-// A short window takes most of its missing height from the picture, so that the content stays visible.
-const calculateSceneHeight = (sceneHeight, windowHeight) => {
-  const extraHeight = windowHeight - REFERENCE_WINDOW_HEIGHT
-  return Math.round(Math.max(MIN_SCENE_HEIGHT, sceneHeight + extraHeight * (extraHeight < 0 ? 0.85 : 0.65)))
-}
+// The picture absorbs most of the difference between windows, so that the content keeps its height.
+const calculateSceneHeight = (sceneHeight, windowHeight) =>
+  Math.round(Math.max(MIN_SCENE_HEIGHT, sceneHeight + (windowHeight - REFERENCE_WINDOW_HEIGHT) * SCENE_GROWTH_RATIO))
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { contentColumn, layout, spacing } from '../constants/layout'
 import { IconButton } from './IconButton'
 import { SpokenHeading } from './SpokenHeading'
@@ -11,7 +11,8 @@ const LONG_TITLE_LENGTH = 16
 /** The top row of a screen: a back or close button (or `left`), a `title` or `children`, and `right`. */
 export const ScreenHeader = ({ onBack, onClose, title, isSpoken = false, speakerColor, left, right, children, style }) => {
   const { t } = useTranslation()
-  const spokenVariant = title?.length > LONG_TITLE_LENGTH ? 'heading' : 'title'
+  const isCompact = useWindowDimensions().width < layout.compactWidth
+  const spokenVariant = isCompact || title?.length > LONG_TITLE_LENGTH ? 'heading' : 'title'
 
   return (
     <View style={[styles.header, style]}>

@@ -30,6 +30,7 @@ export const TextField = ({ label, error, isInvalid = Boolean(error), icon, righ
         leftIcon={icon && <Icon name={icon} size={17} color={colors.textSecondary} />}
         rightIcon={right}
         inputContainerStyle={[isFocused && styles.focused, isInvalid && styles.invalid]}
+        inputStyle={[inputProps.multiline && styles.multiline]}
         onFocus={handleFocus}
         onBlur={handleBlur}
         {...inputProps}
@@ -41,6 +42,7 @@ export const TextField = ({ label, error, isInvalid = Boolean(error), icon, righ
 
 const styles = StyleSheet.create({
   label: { marginBottom: 6 },
+  multiline: { paddingTop: 14, paddingBottom: 14, textAlignVertical: 'top' },
   focused: { borderColor: colors.dark },
   invalid: { borderColor: colors.error }
 })

@@ -3,7 +3,10 @@ import { colors } from './colors'
 import { layout, radii, spacing } from './layout'
 import { fontFamilies, typography } from './typography'
 
-/** The React Native Elements theme. Variants and states are added by the wrappers in `components/`. */
+/**
+ * The React Native Elements theme. The wrappers in `components/` add variants and states. They pass styles as
+ * arrays, because a style prop of `undefined` or `false` replaces the themed style instead of merging with it.
+ */
 export const elementsTheme = createTheme({
   mode: 'light',
   lightColors: {
@@ -30,7 +33,8 @@ export const elementsTheme = createTheme({
       android_ripple: null,
       containerStyle: { overflow: 'visible', maxWidth: '100%' },
       buttonStyle: { minHeight: layout.touchTarget, gap: 6, borderRadius: radii.pill, paddingVertical: 2, paddingHorizontal: spacing.sm },
-      titleStyle: { ...typography.label, flexShrink: 1, fontSize: 16, color: colors.textPrimary }
+      titleStyle: { ...typography.label, flexShrink: 1, fontSize: 16, color: colors.textPrimary },
+      disabledTitleStyle: { color: colors.textSecondary }
     },
     Input: {
       renderErrorMessage: false,

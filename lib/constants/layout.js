@@ -16,7 +16,8 @@ export const layout = {
   headerHeight: 60,
   maxContentWidth: 600,
   compactWidth: 360,
-  compactHeight: 700
+  compactHeight: 700,
+  tallHeight: 1000
 }
 
 export const shadow = Platform.OS === 'android' && Platform.Version < ANDROID_BOX_SHADOW_API_LEVEL

@@ -1,6 +1,6 @@
 /**
- * Colors and art of each story theme. `skyColor` is the top color of the background, and
- * `staticSprites` are positioned in the background's 390 by 340 units.
+ * Colors and art of each story theme. `skyColor` is the top color of the background, which can continue
+ * upward if `hasOpenSky`. `staticSprites` are positioned in the background's 390 by 340 units.
  */
 export const themes = {
   space: {
@@ -10,6 +10,7 @@ export const themes = {
     statusBarStyle: 'light',
     icon: 'rocket',
     coverSpriteId: 'rocket',
+    hasOpenSky: true,
     hasHelmet: true,
     staticSprites: [
       { name: 'ringed-planet', x: 298, y: 108, size: 70 },
@@ -23,6 +24,7 @@ export const themes = {
     statusBarStyle: 'dark',
     icon: 'fish',
     coverSpriteId: 'octopus',
+    hasOpenSky: false,
     hasHelmet: true,
     staticSprites: [
       { name: 'tropical-fish', x: 296, y: 112, size: 54 },
@@ -36,6 +38,7 @@ export const themes = {
     statusBarStyle: 'dark',
     icon: 'leaf',
     coverSpriteId: 'parrot',
+    hasOpenSky: false,
     hasHelmet: false,
     staticSprites: [
       { name: 'butterfly', x: 262, y: 110, size: 38 },
@@ -49,6 +52,7 @@ export const themes = {
     statusBarStyle: 'dark',
     icon: 'chess-rook',
     coverSpriteId: 'dragon',
+    hasOpenSky: true,
     hasHelmet: false,
     staticSprites: [
       { name: 'sparkles', x: 300, y: 112, size: 46 },
@@ -62,6 +66,7 @@ export const themes = {
     statusBarStyle: 'dark',
     icon: 'city',
     coverSpriteId: 'taxi',
+    hasOpenSky: true,
     hasHelmet: false,
     staticSprites: [
       { name: 'balloon', x: 304, y: 106, size: 52 },
@@ -75,6 +80,7 @@ export const themes = {
     statusBarStyle: 'light',
     icon: 'magnifying-glass',
     coverSpriteId: 'owl',
+    hasOpenSky: true,
     hasHelmet: false,
     staticSprites: [
       { name: 'full-moon', x: 286, y: 110, size: 60 },

@@ -3,6 +3,8 @@ import { LibraryScreen } from '../../../lib/screens/library/LibraryScreen'
 import { buildEntitlement, buildProfile, buildStorySummary, renderScreen, replyError } from '../../support'
 
 const STORIES_ROUTE = 'GET /profiles/:id/stories'
+// For the window that the Jest preset reports: 750 points wide, at font scale 2.
+const COLUMN_COUNT = 3
 const profileId = 'profile-1'
 
 const buildUnfinished = overrides => buildStorySummary({ profileId, ...overrides })
@@ -22,9 +24,9 @@ const findButton = name => screen.findByRole('button', { name })
 const pressButton = async name => fireEvent.press(await findButton(name))
 const getCoverLabels = () => screen.getAllByLabelText(/, (page|finished)/).map(cover => cover.props.accessibilityLabel)
 
-const fireListEvent = async eventName => {
+const scrollToEnd = async () => {
   const list = await screen.findByTestId('story-list')
-  await act(async () => fireEvent(list, eventName))
+  await act(async () => fireEvent(list, 'endReached'))
 }
 
 describe('stories', () => {
@@ -80,13 +82,13 @@ describe('list', () => {
 
   it('loads the next page at its end', async () => {
     await renderLibrary([], { routes: { [STORIES_ROUTE]: replyWithPages(buildPage([buildFinished({ title: 'Older' })])) } })
-    await fireListEvent('endReached')
+    await scrollToEnd()
     expect(await findButton('Older, finished')).toBeOnTheScreen()
   })
 
   it('offers to load a page again after it failed', async () => {
     const { server } = await renderLibrary([], { routes: { [STORIES_ROUTE]: replyWithPages(replyError(422, 'invalid_request')) } })
-    await fireListEvent('endReached')
+    await scrollToEnd()
     const retryButton = await findButton('Show more stories')
     server.setRoutes({ [STORIES_ROUTE]: buildPage([buildFinished({ title: 'Older' })]) })
     fireEvent.press(retryButton)
@@ -97,14 +99,14 @@ describe('list', () => {
     const { server } = await renderLibrary([buildFinished()])
     await findButton('The Lost Comet, finished')
     server.setRoutes({ [STORIES_ROUTE]: buildPage([buildFinished({ title: 'Newer' })]) })
-    await fireListEvent('refresh')
+    await act(() => screen.getByTestId('story-list').props.refreshControl.props.onRefresh())
     expect(await findButton('Newer, finished')).toBeOnTheScreen()
   })
 
-  it('mounts three rows of 500 stories', async () => {
-    await renderLibrary(Array.from({ length: 500 }, () => buildFinished()))
-    await screen.findByRole('heading', { name: 'My stories' })
-    expect(screen.UNSAFE_getAllByProps({ hasSpine: true }).length).toBeLessThanOrEqual(3 * 4)
+  it.each([50, 500])('mounts only three rows of %i stories', async storyCount => {
+    await renderLibrary(Array.from({ length: storyCount }, () => buildFinished()))
+    await screen.findByText('My stories')
+    expect(getCoverLabels()).toHaveLength(3 * COLUMN_COUNT)
   })
 })
 

@@ -8,7 +8,7 @@ import { StoryCover } from '../../components/StoryCover'
 import { colors } from '../../constants/colors'
 import { radii, shadow } from '../../constants/layout'
 
-const CANVAS = { width: 350, height: 376 }
+const CANVAS = { width: 350, height: 392 }
 // The header, the text and the action bar.
 const RESERVED_HEIGHT = 350
 const MAX_SCALE = 1.3
@@ -16,7 +16,7 @@ const MAX_SCALE = 1.3
 export const EmptyLibrary = ({ avatar = 'panda' }) => {
   const { t } = useTranslation()
   const { width, height } = useWindowDimensions()
-  const scale = Math.max(0.4, Math.min(width / 390, (height - RESERVED_HEIGHT) / (CANVAS.height + 90), MAX_SCALE))
+  const scale = Math.max(0.4, Math.min(width / 390, (height - RESERVED_HEIGHT) / (CANVAS.height + 50), MAX_SCALE))
 
   const illustration = (
     <ScaledView {...CANVAS} scale={scale}>

@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import { useEntitlement, useProfile, useStories } from '../../api'
 import { ActionBar } from '../../components/ActionBar'
 import { Button } from '../../components/Button'
@@ -38,6 +39,7 @@ export const LibraryScreen = ({ navigation, route }) => {
     <Screen
       isScrollable={!hasStories}
       isPadded={!hasStories}
+      contentStyle={hasStories && styles.fullWidth}
       header={(
         <ScreenHeader
           isSpoken
@@ -67,3 +69,7 @@ export const LibraryScreen = ({ navigation, route }) => {
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  fullWidth: { maxWidth: '100%' }
+})

@@ -1,17 +1,19 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native'
+import { ActivityIndicator, FlatList, RefreshControl, StyleSheet, View } from 'react-native'
 import { isOfflineError } from '../../api'
 import { Button } from '../../components/Button'
-import { ScrollEdge } from '../../components/ScrollEdge'
+import { ContentScrollView } from '../../components/ContentScrollView'
 import { SpokenHeading } from '../../components/SpokenHeading'
 import { StatusBanner } from '../../components/StatusBanner'
 import { colors } from '../../constants/colors'
-import { layout, spacing } from '../../constants/layout'
+import { contentColumn, layout, spacing } from '../../constants/layout'
 import { useIsOnline } from '../../hooks/useIsOnline'
 import { ContinueCard } from './ContinueCard'
 import { StoryTile } from './StoryTile'
 import { COVER_GAP, useCoverLayout } from './useCoverLayout'
+
+const renderScrollView = props => <ContentScrollView hasFooter {...props} />
 
 /** The Continue card for the story read last, above a virtualized grid of the others. `query.data` is in library order. */
 export const StoryList = ({ query, avatar, onOpen }) => {
@@ -33,32 +35,29 @@ export const StoryList = ({ query, avatar, onOpen }) => {
   }
 
   return (
-    <>
-      <FlatList
-        // FlatList cannot change `numColumns` while mounted.
-        key={columnCount}
-        testID='story-list'
-        data={otherStories}
-        numColumns={columnCount}
-        renderItem={({ item }) => <StoryTile story={item} width={width} height={height} onOpen={onOpen} />}
-        initialNumToRender={3}
-        windowSize={5}
-        refreshing={isRefreshing}
-        onRefresh={refreshStories}
-        onEndReached={loadNextPage}
-        contentContainerStyle={styles.content}
-        columnWrapperStyle={styles.row}
-        ListHeaderComponent={(
-          <View style={styles.header}>
-            {isOffline && <StatusBanner isSpoken title={t('library.offlineTitle')} message={t('library.offlineMessage')} />}
-            {currentStory && <ContinueCard story={currentStory} avatar={avatar} onPress={() => onOpen(currentStory)} />}
-            {otherStories.length > 0 && <SpokenHeading text={t('library.myStories')} variant='heading' />}
-          </View>
-        )}
-        ListFooterComponent={<NextPageStatus query={query} />}
-      />
-      {otherStories.length > 0 && <ScrollEdge />}
-    </>
+    <FlatList
+      // FlatList cannot change `numColumns` while mounted.
+      key={columnCount}
+      testID='story-list'
+      data={otherStories}
+      numColumns={columnCount}
+      renderItem={({ item }) => <StoryTile story={item} width={width} height={height} onOpen={onOpen} />}
+      initialNumToRender={3}
+      windowSize={5}
+      renderScrollComponent={renderScrollView}
+      refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshStories} tintColor={colors.primaryIcon} colors={[colors.primaryIcon]} />}
+      onEndReached={loadNextPage}
+      contentContainerStyle={styles.content}
+      columnWrapperStyle={styles.row}
+      ListHeaderComponent={(
+        <View style={styles.header}>
+          {isOffline && <StatusBanner isSpoken title={t('library.offlineTitle')} message={t('library.offlineMessage')} />}
+          {currentStory && <ContinueCard story={currentStory} avatar={avatar} onPress={() => onOpen(currentStory)} />}
+          {otherStories.length > 0 && <SpokenHeading text={t('library.myStories')} variant='heading' />}
+        </View>
+      )}
+      ListFooterComponent={<NextPageStatus query={query} />}
+    />
   )
 }
 
@@ -71,7 +70,7 @@ const NextPageStatus = ({ query }) => {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: layout.screenPadding, paddingTop: spacing.xxs, paddingBottom: spacing.md },
+  content: { ...contentColumn, paddingHorizontal: layout.screenPadding, paddingTop: spacing.xxs, paddingBottom: spacing.md },
   header: { gap: spacing.md },
   row: { gap: COVER_GAP, paddingTop: spacing.sm },
   spinner: { padding: spacing.md }

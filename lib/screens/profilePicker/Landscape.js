@@ -1,6 +1,8 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Svg, { Path } from 'react-native-svg'
 import { Sprite } from '../../components/Sprite'
+import { spacing } from '../../constants/layout'
 
 const CANVAS = { width: 390, height: 180 }
 const MAX_WINDOW_HEIGHT_RATIO = 0.3
@@ -14,13 +16,15 @@ const SPRITES = [
   { name: 'mushroom', x: 298, y: 126, size: 24 }
 ]
 
-/** Hills and a trail to a castle, along the bottom of the window. */
+/** Hills and a trail to a castle, at the end of a Screen's content. It extends over the Screen's padding to the window's edges. */
 export const Landscape = () => {
   const { width, height } = useWindowDimensions()
+  const insets = useSafeAreaInsets()
   const scale = width / CANVAS.width
+  const visibleHeight = Math.min(CANVAS.height * scale, height * MAX_WINDOW_HEIGHT_RATIO)
 
   return (
-    <View aria-hidden style={[styles.landscape, { height: Math.min(CANVAS.height * scale, height * MAX_WINDOW_HEIGHT_RATIO) }]}>
+    <View aria-hidden style={[styles.landscape, { width, height: visibleHeight, marginBottom: -(insets.bottom + spacing.md) }]}>
       <Svg width={width} height={CANVAS.height * scale} viewBox={`0 0 ${CANVAS.width} ${CANVAS.height}`} style={styles.hills}>
         <Path d='M0 60C50 28 110 30 170 54S300 72 390 35V180H0Z' fill='#CDEBC8' />
         <Path d='M0 102C70 74 150 76 220 92S340 114 390 103V180H0Z' fill='#A5DC94' />
@@ -34,7 +38,7 @@ export const Landscape = () => {
 }
 
 const styles = StyleSheet.create({
-  landscape: { position: 'absolute', left: 0, right: 0, bottom: 0, overflow: 'hidden' },
+  landscape: { alignSelf: 'center', marginTop: 'auto', overflow: 'hidden' },
   hills: { flexShrink: 0 },
   sprite: { position: 'absolute' }
 })

@@ -37,7 +37,6 @@ export const ProfilePickerScreen = ({ navigation }) => {
           right={<PillButton icon='lock' title={t('common.grownUps')} onPress={() => navigation.navigate('Adult')} />}
         />
       )}
-      backdrop={profileCount > 0 && <Landscape />}
       footer={profileCount === 0 && (
         <ActionBar>
           <Button icon='plus' title={t('profilePicker.addFirstReader')} onPress={addProfile} />
@@ -47,6 +46,7 @@ export const ProfilePickerScreen = ({ navigation }) => {
       <QueryBoundary isSpoken query={profilesQuery} skeleton={<TileSkeletons />} isEmpty={profiles => profiles.length === 0} empty={<NoProfiles />}>
         {profiles => <ProfileGrid profiles={profiles} onSelect={profileId => navigation.navigate('Library', { profileId })} onAdd={addProfile} />}
       </QueryBoundary>
+      {profileCount > 0 && <Landscape />}
     </Screen>
   )
 }
@@ -96,6 +96,6 @@ const styles = StyleSheet.create({
   title: { alignSelf: 'center', marginVertical: spacing.xl },
   compactTitle: { marginTop: spacing.xs, marginBottom: spacing.md },
   tabletGrid: { paddingTop: spacing.xxl * 2 },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.md, marginBottom: spacing.sm },
   skeleton: { borderRadius: radii.card }
 })

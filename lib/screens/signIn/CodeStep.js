@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions } from 'react-native'
-import { useRequestCode, useVerifyCode } from '../../api'
+import { isOfflineError, useRequestCode, useVerifyCode } from '../../api'
 import { ActionBar } from '../../components/ActionBar'
 import { Button } from '../../components/Button'
 import { CodeInput } from '../../components/CodeInput'
@@ -17,13 +17,16 @@ import { SignInError, UnreachableBanner } from './SignInError'
 import { useLockout } from './useLockout'
 
 const CODE_LENGTH = 6
+const TOP_SPACE_RATIO = 0.2
 
 export const CodeStep = ({ email, onBack }) => {
   const { t } = useTranslation()
   const verifyCode = useVerifyCode()
   const requestCode = useRequestCode()
   const lockout = useLockout()
-  const isCompact = useWindowDimensions().height < layout.compactHeight
+  const { height } = useWindowDimensions()
+  const isCompact = height < layout.compactHeight
+  const sectionStyle = isCompact ? styles.compactSection : styles.section
   const [code, setCode] = useState('')
   const [error, setError] = useState(null)
   const isResent = requestCode.isSuccess && !error
@@ -57,10 +60,9 @@ export const CodeStep = ({ email, onBack }) => {
   return (
     <Screen
       header={<ScreenHeader onBack={onBack} />}
-      contentStyle={styles.content}
+      contentStyle={[styles.content, !isCompact && { paddingTop: (height - layout.compactHeight) * TOP_SPACE_RATIO }]}
       footer={(
         <ActionBar>
-          <UnreachableBanner error={error} />
           <Button title={t('signIn.submit')} isLoading={verifyCode.isPending} disabled={isDisabled} onPress={submitCode} />
         </ActionBar>
       )}
@@ -77,19 +79,23 @@ export const CodeStep = ({ email, onBack }) => {
         hasError={lockout.isLocked || error?.code === 'invalid_code'}
         onChangeText={changeCode}
         onSubmitEditing={submitCode}
-        style={isCompact ? styles.compactSection : styles.section}
+        style={sectionStyle}
       />
       <SignInError isCentered error={error} lockout={lockout} />
-      <Text color={isResent ? colors.success : colors.textSecondary} align='center' style={isCompact ? styles.compactSection : styles.section}>
-        {t(isResent ? 'signIn.codeResent' : 'signIn.spamHint')}
-      </Text>
+      {isOfflineError(error)
+        ? <UnreachableBanner style={sectionStyle} />
+        : (
+          <Text color={isResent ? colors.success : colors.textSecondary} align='center' style={sectionStyle}>
+            {t(isResent ? 'signIn.codeResent' : 'signIn.spamHint')}
+          </Text>
+          )}
       <Button variant='text' title={t('signIn.resendCode')} isLoading={requestCode.isPending} disabled={lockout.isLocked} onPress={resendCode} />
     </Screen>
   )
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center', paddingTop: 0, paddingBottom: 0 },
+  content: { paddingTop: 0, paddingBottom: 0 },
   title: { marginTop: spacing.md },
   message: { marginTop: spacing.xs },
   email: { fontFamily: fontFamilies.medium },

@@ -1,26 +1,23 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { useRequestCode, useSession } from '../../api'
+import { isOfflineError, useRequestCode, useSession } from '../../api'
 import { ActionBar } from '../../components/ActionBar'
 import { Button } from '../../components/Button'
 import { Icon } from '../../components/Icon'
-import { Logo } from '../../components/Logo'
-import { Scene } from '../../components/Scene'
 import { SceneScreen } from '../../components/SceneScreen'
 import { Text } from '../../components/Text'
 import { TextField } from '../../components/TextField'
 import { colors } from '../../constants/colors'
-import { layout, radii, shadow, spacing } from '../../constants/layout'
+import { layout, spacing } from '../../constants/layout'
 import { isFieldError, SignInError, UnreachableBanner } from './SignInError'
 import { useLockout } from './useLockout'
+import { WelcomeScene } from './WelcomeScene'
 
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/
 
 export const EmailStep = ({ onCodeSent }) => {
   const { t } = useTranslation()
-  const { isExpired } = useSession()
   const requestCode = useRequestCode()
   const lockout = useLockout()
   const isCompact = useWindowDimensions().height < layout.compactHeight
@@ -56,15 +53,11 @@ export const EmailStep = ({ onCodeSent }) => {
       contentStyle={isCompact && styles.compactContent}
       footer={(
         <ActionBar>
-          <UnreachableBanner error={error} />
           <Button title={t('signIn.requestCode')} isLoading={requestCode.isPending} disabled={lockout.isLocked} onPress={submitEmail} />
         </ActionBar>
       )}
     >
-      <View style={styles.introduction}>
-        <Text role='heading' variant={isCompact ? 'title' : 'display'} align='center'>{t('signIn.title')}</Text>
-        <Text color={colors.textSecondary} align='center'>{t(isExpired ? 'signIn.expiredMessage' : 'signIn.message')}</Text>
-      </View>
+      {isOfflineError(error) ? <UnreachableBanner /> : <Introduction isCompact={isCompact} />}
       <TextField
         label={t('signIn.emailLabel')}
         placeholder={t('signIn.emailPlaceholder')}
@@ -91,27 +84,19 @@ export const EmailStep = ({ onCodeSent }) => {
   )
 }
 
-const WelcomeScene = ({ height, isCompact }) => {
-  const { top } = useSafeAreaInsets()
+const Introduction = ({ isCompact }) => {
+  const { t } = useTranslation()
+  const { isExpired } = useSession()
 
   return (
-    <Scene theme='castle' avatar='panda' spriteId='dragon' height={height}>
-      <Logo size={isCompact ? 'small' : 'large'} style={[styles.logo, isCompact ? [styles.compactLogo, { top: top + spacing.xs }] : { top: top + spacing.xxl }]} />
-    </Scene>
+    <View style={styles.introduction}>
+      <Text role='heading' variant={isCompact ? 'title' : 'display'} align='center'>{t('signIn.title')}</Text>
+      <Text color={colors.textSecondary} align='center'>{t(isExpired ? 'signIn.expiredMessage' : 'signIn.message')}</Text>
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
-  logo: {
-    position: 'absolute',
-    alignSelf: 'center',
-    padding: spacing.xs,
-    paddingRight: spacing.lg,
-    borderRadius: radii.card,
-    backgroundColor: colors.surface,
-    ...shadow
-  },
-  compactLogo: { right: spacing.xs, padding: spacing.xxs, paddingRight: spacing.sm, borderRadius: radii.input },
   compactContent: { paddingTop: spacing.md },
   introduction: { maxWidth: 320, alignSelf: 'center', gap: spacing.xs },
   field: { marginTop: spacing.xl },

@@ -17,12 +17,9 @@ export const SignInError = ({ error, lockout, isCentered }) => {
   return <FieldError isCentered={isCentered} message={isFieldError(error) ? getErrorMessage(error) : null} />
 }
 
-/** Shown above the action when `error` says that the server could not be reached. */
-export const UnreachableBanner = ({ error }) => {
+export const UnreachableBanner = ({ style }) => {
   const { t } = useTranslation()
-  if (!isOfflineError(error)) return null
-
-  return <StatusBanner title={t('signIn.unreachableTitle')} message={t('signIn.unreachableMessage')} />
+  return <StatusBanner style={style} title={t('signIn.unreachableTitle')} message={t('signIn.unreachableMessage')} />
 }
 
 export const isFieldError = error => Boolean(error) && !isOfflineError(error) && !isLockoutError(error)

@@ -12,7 +12,8 @@ import { themes } from '../../constants/themes'
 const CANVAS = { width: 390, height: 590 }
 const FLOAT_DISTANCE = 6
 const TRAIL_PATH = 'M214 518C290 505 326 450 302 415C280 384 220 380 180 348C140 315 160 272 205 250'
-const FLOATING_SPRITES = { space: 'rocket', ocean: 'dolphin', jungle: 'parrot', castle: 'dragon', city: 'helicopter', mystery: 'owl' }
+const LIGHT_TRAIL_THEMES = ['space', 'ocean', 'mystery']
+const FLOATING_SPRITES = { space: 'rocket', ocean: 'octopus', jungle: 'parrot', castle: 'dragon', city: 'helicopter', mystery: 'owl' }
 
 // [x, y, radius] in the sky above the theme's background.
 const SPECKS = [
@@ -23,8 +24,7 @@ const SPECKS = [
 /** The hero at the start of a dotted trail that leads to a floating sprite. */
 export const LoaderScene = ({ theme, avatar, height }) => {
   const { width } = useWindowDimensions()
-  const { accent, statusBarStyle, staticSprites } = themes[theme]
-  const hasDarkSky = statusBarStyle === 'light'
+  const { accent, staticSprites } = themes[theme]
   const offset = useSharedValue(-FLOAT_DISTANCE)
   const floatStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }))
 
@@ -33,11 +33,11 @@ export const LoaderScene = ({ theme, avatar, height }) => {
   }, [offset])
 
   return (
-    <Scene crop='bare' theme={theme} avatar={avatar} height={height}>
+    <Scene hasStaticSprites={false} theme={theme} avatar={avatar} height={height}>
       <ScaledView {...CANVAS} scale={Math.min(width / CANVAS.width, height / CANVAS.height)} style={styles.canvas}>
         <Svg {...CANVAS}>
           {SPECKS.map(([x, y, radius]) => <Circle key={x} cx={x} cy={y} r={radius} fill={colors.surface} opacity={0.8} />)}
-          <Path d={TRAIL_PATH} fill='none' stroke={hasDarkSky ? colors.highlight : accent} strokeWidth={5} strokeLinecap='round' strokeDasharray={[0.1, 13]} />
+          <Path d={TRAIL_PATH} fill='none' stroke={LIGHT_TRAIL_THEMES.includes(theme) ? colors.highlight : accent} strokeWidth={5} strokeLinecap='round' strokeDasharray={[0.1, 13]} />
         </Svg>
         <Sprite name={staticSprites[0].name} size={76} style={styles.staticSprite} />
         <Animated.View style={[styles.floatingSprite, floatStyle]}>

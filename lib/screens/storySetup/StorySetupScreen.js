@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useProfile } from '../../api'
 import { ActionBar } from '../../components/ActionBar'
 import { Button } from '../../components/Button'
@@ -20,11 +20,19 @@ const LENGTHS = [
   { name: 'long', nodeCount: 12, books: ['closed-book', 'green-book', 'blue-book'] }
 ]
 
+// The covers take the height that remains, so that the lengths show without scrolling where they can.
+const HEIGHT_WITHOUT_COVERS = 560
+const THEME_ROW_COUNT = 3
+const MIN_COVER_HEIGHT = 54
+const MAX_COVER_HEIGHT_RATIO = 0.7
+
 export const StorySetupScreen = ({ navigation, route }) => {
   const { profileId } = route.params
   const { t } = useTranslation()
   const { data: profile } = useProfile(profileId)
   const cardWidth = useTileWidth(2, spacing.sm)
+  const freeRowHeight = (useWindowDimensions().height - HEIGHT_WITHOUT_COVERS) / THEME_ROW_COUNT
+  const coverHeight = Math.round(Math.max(MIN_COVER_HEIGHT, Math.min(freeRowHeight, cardWidth * MAX_COVER_HEIGHT_RATIO)))
   const [theme, setTheme] = useState(themeIds[0])
   const [lengthNodes, setLengthNodes] = useState(LENGTHS[0].nodeCount)
 
@@ -46,7 +54,9 @@ export const StorySetupScreen = ({ navigation, route }) => {
       )}
     >
       <View role='radiogroup' aria-label={t('storySetup.title')} style={styles.themes}>
-        {themeIds.map(id => <ThemeCard key={id} theme={id} width={cardWidth} isSelected={id === theme} onPress={() => setTheme(id)} />)}
+        {themeIds.map(id => (
+          <ThemeCard key={id} theme={id} width={cardWidth} coverHeight={coverHeight} isSelected={id === theme} onPress={() => setTheme(id)} />
+        ))}
       </View>
       <SpokenHeading text={t('storySetup.lengthTitle')} spokenText={t('storySetup.lengthSpeech')} variant='heading' style={styles.lengthTitle} />
       <View role='radiogroup' aria-label={t('storySetup.lengthTitle')} style={styles.lengths}>

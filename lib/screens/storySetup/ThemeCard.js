@@ -10,10 +10,9 @@ import { layout, radii, shadow, spacing } from '../../constants/layout'
 import { themes } from '../../constants/themes'
 import { useSpeech } from '../../tts/useSpeech'
 
-const COVER_ASPECT_RATIO = 169 / 90
 const NARROW_CARD_WIDTH = 150
 
-export const ThemeCard = ({ theme, width, isSelected, onPress }) => {
+export const ThemeCard = ({ theme, width, coverHeight, isSelected, onPress }) => {
   const { t } = useTranslation()
   const { hasVoice } = useSpeech()
   const { accent } = themes[theme]
@@ -25,7 +24,7 @@ export const ThemeCard = ({ theme, width, isSelected, onPress }) => {
     <View style={{ width }}>
       <Touchable role='radio' aria-checked={isSelected} aria-label={name} onPress={onPress} style={styles.card}>
         <View style={[styles.surface, isSelected && { backgroundColor: accent }]}>
-          <StoryCover theme={theme} width={width} height={Math.round(width / COVER_ASPECT_RATIO)} radius={0} />
+          <StoryCover theme={theme} width={width} height={coverHeight} radius={0} />
           <View style={[styles.label, hasVoice && styles.labelBesideSpeaker]}>
             <Text variant='heading' color={labelColor} style={width < NARROW_CARD_WIDTH && styles.narrowName}>{name}</Text>
           </View>
