@@ -4,6 +4,7 @@ import { createInstance } from 'i18next'
 import { resources } from '../../lib/i18n/resources'
 import { createAppDriver } from './app'
 import { createFamily } from './family'
+import { createReadingDriver } from './reading'
 
 export { expect }
 export { API_URL } from './addresses'
@@ -42,6 +43,10 @@ export const test = base.extend({
     })
     await provide(await createAppDriver(page, t))
     expect(problems).toEqual([])
+  },
+
+  reading: async ({ page, app, t }, provide) => {
+    await provide(createReadingDriver(page, app, t))
   },
 
   /** Saves a screenshot as captures/<size>-<variant>/<name>.png. */

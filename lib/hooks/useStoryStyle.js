@@ -3,12 +3,24 @@ import { colors } from '../constants/colors'
 import { themes } from '../constants/themes'
 import { getChoiceTypography, getReaderTypography } from '../constants/typography'
 
+// Choices and answers are bold and sit in narrow cards, so they grow less than the story text.
+const CHOICE_SCALES = { s: 1, m: 1, l: 1.1, xl: 1.2 }
+const EXPLANATION_SCALE = 0.9
+const NO_LIGATURES = ['no-common-ligatures']
+
+const scaleText = (style, scale) => ({
+  ...style,
+  fontSize: Math.round(style.fontSize * scale),
+  lineHeight: Math.round(style.lineHeight * scale),
+  fontVariant: NO_LIGATURES
+})
+
 /** Returns the colors and fonts in which a story is shown to a profile, stable across renders. */
 export const useStoryStyle = ({ theme }, { font, textSize }) => useMemo(() => {
   const { accent, container } = themes[theme]
   const { fontFamily, boldFontFamily, fontSize, lineHeight, wordGap } = getReaderTypography(font, textSize)
   const isDyslexic = font === 'dyslexic'
-  const choiceText = { ...getChoiceTypography(font), fontVariant: ['no-common-ligatures'] }
+  const choiceText = scaleText(getChoiceTypography(font), CHOICE_SCALES[textSize])
   return {
     accent,
     container,
@@ -17,8 +29,8 @@ export const useStoryStyle = ({ theme }, { font, textSize }) => useMemo(() => {
     page: isDyslexic ? colors.backgroundDyslexic : colors.surface,
     boldFontFamily,
     wordGap,
-    text: { fontFamily, fontSize, lineHeight, color: colors.textPrimary, fontVariant: ['no-common-ligatures'] },
+    text: { fontFamily, fontSize, lineHeight, color: colors.textPrimary, fontVariant: NO_LIGATURES },
     choiceText,
-    explanationText: { ...choiceText, fontFamily }
+    explanationText: scaleText({ ...choiceText, fontFamily }, EXPLANATION_SCALE)
   }
 }, [theme, font, textSize])

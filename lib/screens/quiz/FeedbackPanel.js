@@ -9,7 +9,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { colors } from '../../constants/colors'
 import { layout, radii, spacing } from '../../constants/layout'
 
-const MAX_HEIGHT_RATIO = 0.26
+const MAX_HEIGHT_RATIO = 0.28
 const CORRECT = { titleKey: 'quiz.correctTitle', color: colors.success, container: colors.successContainer, sprite: 'glowing-star' }
 const INCORRECT = { titleKey: 'quiz.incorrectTitle', color: colors.primaryText, container: colors.primaryContainer, sprite: 'light-bulb' }
 
@@ -23,14 +23,14 @@ export const FeedbackPanel = ({ isCorrect, isLast, explanation, language, storyS
   return (
     <View style={[styles.panel, { backgroundColor: container }]}>
       <ActionBar>
-        <ScrollView style={[styles.scroll, { maxHeight: height * MAX_HEIGHT_RATIO }]} contentContainerStyle={styles.row}>
+        <View style={styles.row}>
           <SpeakerButton text={explanation} language={language} color={color} style={styles.speaker} />
-          <View style={styles.text}>
+          <ScrollView style={[styles.text, { maxHeight: height * MAX_HEIGHT_RATIO }]}>
             <Text variant='title' role='heading' color={color}>{title}</Text>
             <Text accessibilityLanguage={language} style={storyStyle.explanationText}>{explanation}</Text>
-          </View>
+          </ScrollView>
           {width >= layout.compactWidth && <Sprite name={sprite} size={56} />}
-        </ScrollView>
+        </View>
         <Button icon={isLast ? 'trophy' : 'arrow-right'} title={t(isLast ? 'quiz.finish' : 'quiz.next')} onPress={onContinue} />
       </ActionBar>
     </View>
@@ -39,8 +39,7 @@ export const FeedbackPanel = ({ isCorrect, isLast, explanation, language, storyS
 
 const styles = StyleSheet.create({
   panel: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet, paddingTop: spacing.xs },
-  scroll: { marginLeft: -spacing.sm, marginBottom: spacing.xxs },
-  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.sm, gap: spacing.xxs },
+  row: { flexDirection: 'row', alignItems: 'center', marginBottom: spacing.xxs, gap: spacing.xxs },
   speaker: { marginLeft: -spacing.sm },
   text: { flex: 1 }
 })

@@ -1,6 +1,6 @@
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics'
 import { useRef, useState } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useStoryWrites } from '../../api'
 import { ProgressDots } from '../../components/ProgressDots'
 import { Screen } from '../../components/Screen'
@@ -11,6 +11,7 @@ import { useStoryStyle } from '../../hooks/useStoryStyle'
 import { AnswerOption } from './AnswerOption'
 import { FeedbackPanel } from './FeedbackPanel'
 import { QuestionCard } from './QuestionCard'
+import { useRevealOption } from './useRevealOption'
 
 const getOptionStatus = (optionIndex, answer, correctIndex) => {
   if (answer === undefined) return 'open'
@@ -32,6 +33,7 @@ export const QuizQuestions = ({ story, profile }) => {
   const question = questions[questionIndex]
   const answer = answers[questionIndex]
   const isLast = questionIndex === lastIndex
+  const { scrollRef, scrollProps, onOptionLayout } = useRevealOption(answer !== undefined)
 
   const submitAnswer = optionIndex => {
     if (answeredIndexRef.current === questionIndex) return
@@ -46,6 +48,8 @@ export const QuizQuestions = ({ story, profile }) => {
     <Screen
       key={questionIndex}
       backgroundColor={storyStyle.background}
+      scrollRef={scrollRef}
+      scrollProps={scrollProps}
       contentStyle={styles.content}
       header={
         <StoryHeader profile={profile}>
@@ -71,14 +75,15 @@ export const QuizQuestions = ({ story, profile }) => {
         storyStyle={storyStyle}
       />
       {question.options.map((option, index) => (
-        <AnswerOption
-          key={index}
-          label={option}
-          status={getOptionStatus(index, answer, question.correctIndex)}
-          language={story.language}
-          storyStyle={storyStyle}
-          onPress={() => submitAnswer(index)}
-        />
+        <View key={index} onLayout={index === question.correctIndex ? onOptionLayout : undefined}>
+          <AnswerOption
+            label={option}
+            status={getOptionStatus(index, answer, question.correctIndex)}
+            language={story.language}
+            storyStyle={storyStyle}
+            onPress={() => submitAnswer(index)}
+          />
+        </View>
       ))}
     </Screen>
   )

@@ -19,7 +19,7 @@ export const DefinitionSheet = ({ word, language, storyStyle, onClose }) => {
   if (word && word !== shownWord) setShownWord(word)
 
   return (
-    <BottomSheet isVisible={word !== undefined} backgroundColor={storyStyle.surface} onClose={onClose}>
+    <BottomSheet isDimmed={false} isVisible={word !== undefined} backgroundColor={storyStyle.surface} onClose={onClose}>
       {shownWord && <Definition word={shownWord} language={language} storyStyle={storyStyle} onClose={onClose} />}
     </BottomSheet>
   )

@@ -30,7 +30,7 @@ export const StoryReader = ({ story, profile, isFetching }) => {
   const { recordActivity, confirmReading } = tracker
   const playback = useNodePlayback({ node, language: story.language, isPassageMode: profile.passageMode, tracker })
   const { passage, readAloud } = playback
-  const { isEndVisible, scrollToEnd, revealElement, onTextLayout, ...scroll } = usePageScroll(passage, tracker)
+  const { isEndVisible, scrollToEnd, scrollDown, revealElement, onTextLayout, ...scroll } = usePageScroll(passage, tracker)
   const ending = useStoryEnding({ story, profile, node, tracker })
   const [definedWordId, setDefinedWordId] = useState(null)
 
@@ -43,6 +43,8 @@ export const StoryReader = ({ story, profile, isFetching }) => {
 
   const goToNextNode = () => goToNode(node.index + 1)
   const goToPreviousNode = node.index > 0 ? () => goToNode(node.index - 1) : undefined
+  // Next never skips text that is still below the viewport.
+  const advancePassage = isEndVisible ? afterPassage(playback.goToNextPassage) : scrollDown
   const isDecided = node.index < story.nodes.length - 1
 
   if (requestStatus === 'failed') {
@@ -71,7 +73,7 @@ export const StoryReader = ({ story, profile, isFetching }) => {
           isEnding={node.isEnding}
           isEndVisible={isEndVisible}
           onPrevious={playback.goToPreviousPassage ?? goToPreviousNode}
-          onNextPassage={playback.goToNextPassage && afterPassage(playback.goToNextPassage)}
+          onNextPassage={playback.goToNextPassage && advancePassage}
           onNextNode={isDecided ? afterPassage(goToNextNode) : undefined}
           onScrollToEnd={scrollToEnd}
           onRetry={retry}

@@ -5,9 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { layout, radii, spacing } from '../../constants/layout'
 
 const SCENE_HEIGHT_RATIO = 0.315
+const MIN_SCENE_HEIGHT = 200
 const END_DISTANCE = 48
 // A spoken word that leaves the viewport is scrolled to this fraction of the viewport's height.
 const SPOKEN_WORD_POSITION = 0.25
+// `scrollDown` moves by this fraction of the viewport, so that the last visible line stays in view.
+const SCROLL_STEP = 0.6
 
 /**
  * The scroll state of the Reader: the scene's height, whether the scene has left the viewport,
@@ -19,17 +22,16 @@ export const usePageScroll = (passage, tracker) => {
   const contentRef = useRef(null)
   const metricsRef = useRef({ offset: 0, viewportHeight: 0, contentHeight: 0, textTop: 0, textHeight: 0 })
   const [isPastScene, setIsPastScene] = useState(false)
-  const [isEndVisible, setIsEndVisible] = useState(false)
+  const [isEndVisible, setIsEndVisible] = useState(true)
   const animated = !useReducedMotion()
   const topInset = Math.max(useSafeAreaInsets().top, spacing.sm)
   const headerHeight = topInset + layout.headerHeight
-  const sceneHeight = topInset + Math.round(useWindowDimensions().height * SCENE_HEIGHT_RATIO) + radii.card
-  const cardTop = sceneHeight - radii.card
+  const cardTop = topInset + Math.max(MIN_SCENE_HEIGHT, Math.round(useWindowDimensions().height * SCENE_HEIGHT_RATIO))
 
   const updateMetrics = changes => {
     const { offset, viewportHeight, contentHeight } = Object.assign(metricsRef.current, changes)
     setIsPastScene(offset > cardTop - headerHeight - radii.card)
-    setIsEndVisible(viewportHeight > 0 && offset + viewportHeight >= contentHeight - END_DISTANCE)
+    setIsEndVisible(offset + viewportHeight >= contentHeight - END_DISTANCE)
   }
 
   const onScroll = ({ nativeEvent: { contentOffset } }) => {
@@ -38,6 +40,19 @@ export const usePageScroll = (passage, tracker) => {
     const hiddenHeight = Math.min(contentOffset.y + headerHeight - cardTop - textTop, textHeight)
     if (hiddenHeight <= 0) return tracker.recordActivity()
     tracker.recordPassedWords(passage[0].index + Math.floor(passage.length * hiddenHeight / textHeight))
+  }
+
+  const scrollToEnd = () => scrollRef.current.scrollToEnd({ animated })
+
+  const scrollDown = () => {
+    const { offset, viewportHeight } = metricsRef.current
+    scrollRef.current.scrollTo({ y: offset + (viewportHeight - headerHeight) * SCROLL_STEP, animated })
+  }
+
+  const onViewportLayout = ({ nativeEvent: { layout: { height } } }) => {
+    // A banner in the footer shrinks the viewport, and must not hide the last choice.
+    if (isEndVisible && height < metricsRef.current.viewportHeight) scrollToEnd()
+    updateMetrics({ viewportHeight: height })
   }
 
   const onTextLayout = useCallback(({ nativeEvent }) => {
@@ -60,18 +75,19 @@ export const usePageScroll = (passage, tracker) => {
 
   return {
     topInset,
-    sceneHeight,
+    sceneHeight: cardTop + radii.card,
     isPastScene,
     isEndVisible,
     contentRef,
     onTextLayout,
     revealElement,
-    scrollToEnd: () => scrollRef.current.scrollToEnd({ animated }),
+    scrollToEnd,
+    scrollDown,
     scrollViewProps: {
       ref: scrollRef,
       scrollEventThrottle: 32,
       onScroll,
-      onLayout: ({ nativeEvent }) => updateMetrics({ viewportHeight: nativeEvent.layout.height }),
+      onLayout: onViewportLayout,
       onContentSizeChange: (width, contentHeight) => updateMetrics({ contentHeight })
     }
   }

@@ -4,19 +4,23 @@ import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from '
 import { colors, tints } from '../../constants/colors'
 import { durations } from '../../constants/motion'
 
-const PIECE_COUNT = 44
+const PIECE_COUNT = 36
+// The figures fill a short scene; in a taller one the sky grows by this share of the extra height.
+const FIGURES_HEIGHT = 130
+const SKY_SHARE = 0.7
 const PIECE_COLORS = [colors.highlight, colors.primary, colors.textInverse, tints.pink, tints.green, tints.blue]
 
 // Multiples of irrational numbers spread evenly over 0..1 without forming a visible grid.
 const PIECES = Array.from({ length: PIECE_COUNT }, (_, index) => ({
   x: (index * Math.SQRT2) % 1,
-  y: 0.28 + 0.36 * ((index * Math.E) % 1),
+  y: 0.15 + 0.85 * ((index * Math.E) % 1),
   rotation: 180 + 540 * ((index * Math.PI) % 1),
   color: PIECE_COLORS[index % PIECE_COLORS.length]
 }))
 
-/** Falls once and rests in the sky of a scene of `height`. With reduced motion it starts at rest. */
-export const Confetti = ({ height }) => {
+/** Falls once and rests in the sky, above the figures. With reduced motion it starts at rest. */
+export const Confetti = ({ sceneHeight }) => {
+  const height = (sceneHeight - FIGURES_HEIGHT) * SKY_SHARE
   const progress = useSharedValue(0)
   useEffect(() => {
     progress.set(withTiming(1, { duration: durations.confetti, easing: Easing.out(Easing.cubic) }))

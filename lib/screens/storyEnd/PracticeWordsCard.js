@@ -32,13 +32,13 @@ export const PracticeWordsCard = ({ words, language, storyStyle }) => {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: spacing.xs, gap: spacing.xxs },
+  card: { paddingTop: spacing.sm, gap: spacing.xs },
   words: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   word: {
     maxWidth: '100%',
     minHeight: layout.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.input
   }
 })

@@ -17,6 +17,7 @@ import { calculateStoryFigures } from './calculateStoryFigures'
 import { Confetti } from './Confetti'
 import { FiguresCard } from './FiguresCard'
 import { PracticeWordsCard } from './PracticeWordsCard'
+import { Trophy } from './Trophy'
 
 export const StoryEndScreen = ({ navigation, route }) => (
   <StoryBoundary {...route.params}>
@@ -31,15 +32,16 @@ const StoryEnd = ({ story, profile, navigation }) => {
   const figures = calculateStoryFigures(story)
 
   const renderScene = ({ height }) => (
-    <Scene theme={story.theme} avatar={profile.avatar} spriteId='trophy' spriteScale={1.5} height={height}>
-      <Confetti height={height} />
+    <Scene theme={story.theme} avatar={profile.avatar} hasStaticSprites={false} height={height}>
+      <Confetti sceneHeight={height} />
+      <Trophy sceneHeight={height} />
     </Scene>
   )
 
   return (
     <SceneScreen
       scene={renderScene}
-      sceneHeight={350}
+      sceneHeight={336}
       statusBarStyle={themes[story.theme].statusBarStyle}
       contentStyle={styles.content}
       header={
@@ -87,7 +89,7 @@ const StoryEnd = ({ story, profile, navigation }) => {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.xxs },
+  content: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.xxs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: 'auto' },
   action: { flexGrow: 1, flexBasis: 150 }
 })
