@@ -9,7 +9,6 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, delete, update
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.exc import IntegrityError
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -18,7 +17,7 @@ from storytrail.generation.pipeline import generate_validated_node, generate_val
 from storytrail.generation.types import NodeRequest
 from storytrail.runtime.context import Context
 from storytrail.stories.draft_inputs import DraftInput
-from storytrail.stories.models import DraftStatus, NodeDraft
+from storytrail.stories.models import DraftStatus, NodeDraft, Story
 
 # A reader waits for a draft until it has run this long, which leaves time to generate it again.
 READER_TAKEOVER_AGE = timedelta(seconds=12)
@@ -37,7 +36,10 @@ async def delete_drafts(session: AsyncSession, story_id: UUID) -> None:
 async def claim_drafts(
     context: Context, draft_inputs: Sequence[DraftInput], *, takeover_age: timedelta
 ) -> list[DraftInput]:
-    """Start the drafts that are missing, failed or running for `takeover_age`, and return their inputs."""
+    """Start the drafts that are missing, failed or running for `takeover_age`, and return their inputs.
+
+    All `draft_inputs` follow the same node of one story.
+    """
     now = context.clock.now()
     started = {"status": DraftStatus.STARTED, "started_at": now}
     is_overdue = (col(NodeDraft.status) == DraftStatus.STARTED) & (
@@ -53,12 +55,10 @@ async def claim_drafts(
         .returning(col(NodeDraft.input_hash))
     )
     rows = [{"story_id": item.story_id, "input_hash": item.hash, **started} for item in draft_inputs]
-    try:
-        async with context.database.begin() as session:
-            claimed_hashes = set((await session.exec(statement, params=rows)).scalars())
-    except IntegrityError:
-        # The story was deleted after its state was loaded.
-        return []
+    async with context.database.begin() as session:
+        if not await _lock_story_if_current(session, draft_inputs[0]):
+            return []
+        claimed_hashes = set((await session.exec(statement, params=rows)).scalars())
     return [item for item in draft_inputs if item.hash in claimed_hashes]
 
 
@@ -102,6 +102,19 @@ async def _limit_concurrency(semaphore: asyncio.Semaphore, deadline: float) -> A
         yield
     finally:
         semaphore.release()
+
+
+async def _lock_story_if_current(session: AsyncSession, draft_input: DraftInput) -> bool:
+    """Return False if the story was deleted or got another node after `draft_input` was built.
+
+    A promotion locks the story and then its drafts, so a claim must lock them in that order too.
+    """
+    statement = (
+        select(Story.id)
+        .where(Story.id == draft_input.story_id, Story.node_count == len(draft_input.request.earlier_nodes))
+        .with_for_update(read=True, key_share=True)
+    )
+    return (await session.exec(statement)).first() is not None
 
 
 async def _is_draft_running(context: Context, draft_input: DraftInput) -> bool:

@@ -3,9 +3,13 @@
 import asyncio
 
 import pytest
+from sqlalchemy import text
 
+from storytrail.stories import nodes
+from storytrail.stories.drafts import delete_drafts
 from storytrail.stories.models import NodeDraft, StoryNode
 from storytrail.stories.tasks import prepare_drafts
+from tests.support.processes import wait_until
 from tests.support.story_requests import (
     get_error,
     get_json,
@@ -125,3 +129,29 @@ async def test_profile_deleted_during_a_request_is_not_found(client, start_block
     await client.delete(f"/profiles/{profile.id}")
 
     assert get_error(await finish_request()) == (404, "not_found")
+
+
+async def test_job_that_waits_for_a_promotion_neither_deadlocks_nor_drafts_the_decided_node(
+    client, context, factory, generator, monkeypatch, story_id
+):
+    jobs = []
+
+    async def is_job_waiting_for_lock():
+        statement = text(
+            "SELECT 1 FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
+        )
+        async with context.database.read() as session:
+            return await session.scalar(statement)
+
+    async def start_job_and_delete_drafts(session, locked_story_id):
+        jobs.append(asyncio.create_task(prepare_drafts(context, story_id)))
+        await wait_until(is_job_waiting_for_lock)
+        await delete_drafts(session, locked_story_id)
+
+    monkeypatch.setattr(nodes, "delete_drafts", start_job_and_delete_drafts)
+
+    get_json(await post_node(client, story_id, 1, "a"))
+    await jobs[0]
+
+    assert await factory.list_rows(NodeDraft) == []
+    assert len(generator.node_requests) == 2
