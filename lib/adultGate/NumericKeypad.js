@@ -16,7 +16,7 @@ export const NumericKeypad = ({ onDigit, onDelete, disabled }) => {
 
   const renderDigitKey = (digit) => (
     <Touchable key={digit} onPress={() => onDigit(digit)} disabled={disabled} style={[styles.key, disabled ? styles.disabledKey : styles.digitKey]}>
-      <Text variant='title' color={disabled ? colors.textSecondary : colors.textPrimary}>{digit}</Text>
+      <Text variant='display' color={disabled ? colors.textSecondary : colors.textPrimary} maxFontSizeMultiplier={1.3} style={styles.digit}>{digit}</Text>
     </Touchable>
   )
 
@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
   },
   row: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm, minHeight: layout.touchTarget },
   key: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.button },
+  digit: { fontSize: 28 },
   digitKey: { backgroundColor: colors.surface, ...shadow },
   disabledKey: { backgroundColor: colors.divider }
 })

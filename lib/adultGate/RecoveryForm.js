@@ -64,8 +64,8 @@ export const RecoveryForm = ({ email, onPass, onBack }) => {
         name='code'
         rules={{ validate: (code) => code.length === CODE_LENGTH || t('adultGate.incompleteCode') }}
         render={({ field: { value, onChange }, fieldState: { error } }) => (
-          <View style={styles.field}>
-            <Text variant='label'>{t('adultGate.codeLabel')}</Text>
+          <View>
+            <Text variant='label' style={styles.label}>{t('adultGate.codeLabel')}</Text>
             <CodeInput label={t('adultGate.codeLabel')} value={value} onChangeText={onChange} hasError={Boolean(error)} autoFocus />
             <FieldError message={error?.message} />
           </View>
@@ -94,5 +94,5 @@ export const RecoveryForm = ({ email, onPass, onBack }) => {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
-  field: { gap: spacing.xs }
+  label: { marginBottom: 6 }
 })

@@ -85,9 +85,9 @@ export const YearForm = ({ onPass, onCancel, onRecover }) => {
 const styles = StyleSheet.create({
   content: { justifyContent: 'center', paddingTop: 0, paddingBottom: spacing.xs },
   prompt: { alignItems: 'center' },
-  tallPrompt: { gap: spacing.xxs },
-  art: { padding: spacing.md, borderRadius: radii.pill, backgroundColor: colors.primaryContainer },
-  digits: { width: 268, marginTop: spacing.sm },
+  tallPrompt: { gap: spacing.xs },
+  art: { marginBottom: spacing.xxs, padding: spacing.md, borderRadius: radii.pill, backgroundColor: colors.primaryContainer },
+  digits: { width: 268, marginTop: spacing.xs },
   error: { minHeight: spacing.xxl, justifyContent: 'center' },
   errorMessage: { marginTop: 0 }
 })

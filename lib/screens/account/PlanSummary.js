@@ -8,6 +8,7 @@ import { Scene } from '../../components/Scene'
 import { Text } from '../../components/Text'
 import { colors } from '../../constants/colors'
 import { layout, spacing } from '../../constants/layout'
+import { useBannerHeight } from '../../hooks/useBannerHeight'
 import { findPlanDate } from './describeEntitlement'
 
 const ENTITLED_BADGE = { icon: 'check' }
@@ -17,12 +18,13 @@ export const PlanSummary = ({ entitlement, onUpgrade }) => {
   const { t } = useTranslation()
   const { data: profiles = [] } = useProfiles()
   const { plan, status, isEntitled, profileLimit } = entitlement
+  const sceneHeight = useBannerHeight()
   const planDate = findPlanDate(entitlement)
   const avatars = profiles.length > 0 ? profiles.map(({ avatar }) => avatar) : ['panda']
 
   return (
     <Card isPadded={false}>
-      <Scene crop='banner' height={120} theme='city' avatars={avatars} />
+      <Scene crop='banner' height={sceneHeight} theme='city' avatars={avatars} />
       <View style={styles.body}>
         <View style={styles.row}>
           <Text variant='title' role='heading'>{plan ? t(`account.plan.${plan}`) : t('account.noPlan')}</Text>

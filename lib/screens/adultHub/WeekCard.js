@@ -9,6 +9,7 @@ import { SectionHeading } from '../../components/SectionHeading'
 import { Text } from '../../components/Text'
 import { colors } from '../../constants/colors'
 import { layout, spacing } from '../../constants/layout'
+import { useBannerHeight } from '../../hooks/useBannerHeight'
 import { useErrorMessage } from '../../hooks/useErrorMessage'
 
 const DEFAULT_SCENE = { theme: 'jungle', coverSpriteId: 'parrot' }
@@ -20,11 +21,12 @@ export const WeekCard = ({ profile }) => {
   const { data: progress, error } = useProgress(profile.id)
   const { data: stories } = useStories(profile.id)
   const { theme, coverSpriteId } = stories?.find((story) => story.coverSpriteId) ?? DEFAULT_SCENE
+  const sceneHeight = useBannerHeight()
   const week = progress?.week
 
   return (
     <Card isPadded={false}>
-      <Scene crop='banner' height={128} theme={theme} avatar={profile.avatar} spriteId={coverSpriteId} />
+      <Scene crop='banner' height={sceneHeight} theme={theme} avatar={profile.avatar} spriteId={coverSpriteId} />
       <View style={styles.body}>
         <SectionHeading title={t('adultHub.weekTitle', { name: profile.name })}>
           {progress && <LevelBadge lexile={progress.lexile} lexileChange={week.lexileChange} />}
@@ -61,5 +63,5 @@ const Figure = ({ value, unitKey }) => {
 const styles = StyleSheet.create({
   body: { paddingHorizontal: layout.cardPadding, paddingVertical: spacing.sm, gap: spacing.xs },
   figures: { flexDirection: 'row', gap: spacing.xs },
-  figure: { flex: 1 }
+  figure: { flexGrow: 1, flexShrink: 1 }
 })

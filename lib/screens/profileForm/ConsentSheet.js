@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Button } from '../../components/Button'
 import { ConfirmationSheet } from '../../components/ConfirmationSheet'
 import { IconTile } from '../../components/IconTile'
 import { Text } from '../../components/Text'
 import { tints } from '../../constants/colors'
-import { spacing } from '../../constants/layout'
+import { layout, spacing } from '../../constants/layout'
 
 const NOTICE_ITEMS = [
   { key: 'ai', sprite: 'robot', tint: tints.purple },
@@ -18,12 +18,13 @@ const NOTICE_ITEMS = [
 export const ConsentSheet = ({ isVisible, onClose, onAgree, isLoading }) => {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const isShort = useWindowDimensions().height < layout.compactHeight
 
   return (
     <ConfirmationSheet
       isVisible={isVisible}
       onClose={onClose}
-      sprite='shield'
+      sprite={isShort ? undefined : 'shield'}
       tint={tints.blue}
       title={t('consent.title')}
       message={t('consent.message')}

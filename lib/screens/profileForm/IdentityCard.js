@@ -4,21 +4,18 @@ import { StyleSheet, View } from 'react-native'
 import { Card } from '../../components/Card'
 import { Scene } from '../../components/Scene'
 import { layout, spacing } from '../../constants/layout'
+import { useBannerHeight } from '../../hooks/useBannerHeight'
 import { AvatarPicker } from './AvatarPicker'
+import { BirthYearField } from './BirthYearField'
 import { FieldRow } from './FieldRow'
 import { NameField } from './NameField'
-import { SelectField } from './SelectField'
 
 /** Avatar, name and birth year: all that a new profile needs. */
 export const IdentityCard = ({ profileDefaults, isNew = false }) => {
   const { t } = useTranslation()
+  const sceneHeight = useBannerHeight()
   const { getValues, setValue } = useFormContext()
   const { field: { value: avatar, onChange: setAvatar } } = useController({ name: 'avatar' })
-  const { field: { value: birthYear, onChange: setBirthYear }, fieldState: { error } } = useController({
-    name: 'birthYear',
-    rules: { required: t('profileForm.birthYearRequired') }
-  })
-  const yearOptions = profileDefaults.items.map((item) => ({ value: item.birthYear, label: String(item.birthYear) }))
 
   const renameHero = (name) => {
     if (getValues('heroName') === getValues('name')) setValue('heroName', name, { shouldDirty: true })
@@ -27,21 +24,13 @@ export const IdentityCard = ({ profileDefaults, isNew = false }) => {
   const nameAndYear = (
     <FieldRow>
       <NameField name='name' label={t('profileForm.name')} isRequired onBeforeChange={renameHero} />
-      <SelectField
-        label={t('profileForm.birthYear')}
-        valueLabel={birthYear?.toString()}
-        options={yearOptions}
-        value={birthYear}
-        onSelect={setBirthYear}
-        error={error?.message}
-        isGrid
-      />
+      <BirthYearField years={profileDefaults.items.map(({ birthYear }) => birthYear)} />
     </FieldRow>
   )
 
   return (
     <Card isPadded={false}>
-      {isNew && <Scene crop='banner' height={128} theme='castle' avatar={avatar} spriteId='dragon' />}
+      {isNew && <Scene crop='banner' height={sceneHeight} theme='castle' avatar={avatar} spriteId='dragon' />}
       <View style={styles.body}>
         {isNew && nameAndYear}
         <AvatarPicker value={avatar} onChange={setAvatar} isGrid={isNew} />

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useReducer } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Button } from '../../components/Button'
 import { StatusBanner } from '../../components/StatusBanner'
 import { Text } from '../../components/Text'
@@ -50,10 +50,14 @@ export const VoiceFields = ({ fields: { language, ttsVoice, ttsRate }, onChange 
         />
         <View>
           <Text variant='caption' color={colors.textSecondary} aria-hidden>{t('profileForm.speedValue', { rate: rateText })}</Text>
-          <RangeSlider label={t('profileForm.speed')} valueText={rateText} range={TTS_RATE_RANGE} value={ttsRate} onChange={(rate) => onChange({ ttsRate: rate })} onChangeEnd={requestPreview} />
+          <RangeSlider label={t('profileForm.speed')} valueText={rateText} range={TTS_RATE_RANGE} value={ttsRate} onChange={(rate) => onChange({ ttsRate: rate })} onChangeEnd={requestPreview} style={styles.slider} />
         </View>
       </FieldRow>
       <Button variant='secondary' size='medium' icon={isSpeaking ? 'stop' : 'volume-high'} title={t(isSpeaking ? 'profileForm.stopPreview' : 'profileForm.playPreview')} onPress={isSpeaking ? stop : playPreview} />
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  slider: { marginTop: 8 }
+})

@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { BottomSheet } from '../../components/BottomSheet'
 import { Card } from '../../components/Card'
 import { Icon } from '../../components/Icon'
@@ -16,6 +16,7 @@ import { LevelHistory } from './LevelHistory'
 export const LevelCard = ({ profile, progress: { lexile, levelChanges } }) => {
   const { t } = useTranslation()
   const [isHistoryVisible, setIsHistoryVisible] = useState(false)
+  const stepCount = useWindowDimensions().width < layout.compactWidth ? 2 : 3
   const [latestChange] = levelChanges
 
   return (
@@ -33,7 +34,7 @@ export const LevelCard = ({ profile, progress: { lexile, levelChanges } }) => {
       {latestChange && (
         <>
           <View style={styles.steps}>
-            {[...levelChanges].reverse().map((change) => <LevelStep key={change.id} change={change} isLatest={change === latestChange} />)}
+            {levelChanges.slice(0, stepCount).reverse().map((change) => <LevelStep key={change.id} change={change} isLatest={change === latestChange} />)}
           </View>
           <Touchable onPress={() => setIsHistoryVisible(true)} style={[styles.row, styles.historyButton]}>
             <Text variant='footnote' color={colors.textInverseSecondary} style={styles.fill}>{describeLevelChange(latestChange, t)}</Text>

@@ -29,7 +29,7 @@ export const WpmCard = ({ points, name }) => {
 
   return (
     <Card style={styles.card}>
-      <SectionHeading title={t('progress.wpmTitle')}>
+      <SectionHeading title={t('progress.wpmTitle')} style={styles.heading}>
         {wpmGain > 0 && <Badge label={t('formats.gain', { value: wpmGain })} />}
         <Text variant='title' color={CHART_COLOR}>{latestWpm}</Text>
       </SectionHeading>
@@ -41,6 +41,7 @@ export const WpmCard = ({ points, name }) => {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
+  heading: { flexWrap: 'nowrap' },
   empty: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   emptyText: { flex: 1 }
 })

@@ -13,6 +13,7 @@ import { Screen } from '../../components/Screen'
 import { ScreenHeader } from '../../components/ScreenHeader'
 import { SectionHeading } from '../../components/SectionHeading'
 import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard'
+import { tints } from '../../constants/colors'
 import { spacing } from '../../constants/layout'
 import { DeleteWordSheet } from './DeleteWordSheet'
 import { EditDefinitionSheet } from './EditDefinitionSheet'
@@ -56,7 +57,7 @@ const WordList = ({ profile, onBack }) => {
       <QueryBoundary
         query={wordsQuery}
         isEmpty={(words) => words.length === 0}
-        empty={<EmptyState sprite='input-latin-letters' title={t('wordList.emptyTitle')} message={t('wordList.emptyMessage', { name: profile.name })} />}
+        empty={<EmptyState sprite='input-latin-letters' tint={tints.purple} title={t('wordList.emptyTitle')} message={t('wordList.emptyMessage', { name: profile.name })} />}
       >
         {(words) => (
           <>
