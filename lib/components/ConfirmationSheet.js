@@ -6,8 +6,7 @@ import { BottomSheet } from './BottomSheet'
 import { Button } from './Button'
 import { FieldError } from './FieldError'
 import { Illustration } from './Illustration'
-import { SpokenHeading } from './SpokenHeading'
-import { Text } from './Text'
+import { TitledMessage } from './TitledMessage'
 
 /** A sheet with a picture, a title, a message, an action and Cancel. Without `confirmLabel` it only informs. */
 export const ConfirmationSheet = ({
@@ -19,10 +18,7 @@ export const ConfirmationSheet = ({
   return (
     <BottomSheet isVisible={isVisible} onClose={onClose} style={styles.content}>
       {sprite && <Illustration sprite={sprite} tint={tint ?? (isDestructive ? colors.errorContainer : tints.orange)} size={130} />}
-      {isSpoken
-        ? <SpokenHeading isCentered text={title} spokenText={[title, message].filter(Boolean).join('\n')} />
-        : <Text role='heading' variant='title' align='center'>{title}</Text>}
-      {message && <Text variant={isSpoken ? 'story' : 'body'} color={colors.textSecondary} align='center'>{message}</Text>}
+      <TitledMessage title={title} message={message} isSpoken={isSpoken} />
       {children}
       <FieldError isCentered message={error} />
       <View style={styles.actions}>

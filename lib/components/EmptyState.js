@@ -1,9 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import { colors } from '../constants/colors'
 import { layout, spacing } from '../constants/layout'
 import { Illustration } from './Illustration'
-import { SpokenHeading } from './SpokenHeading'
-import { Text } from './Text'
+import { TitledMessage } from './TitledMessage'
 
 const MAX_DISPLAY_TITLE_LENGTH = 30
 
@@ -16,10 +14,7 @@ export const EmptyState = ({ illustration, sprite, tint, title, message, isSpoke
     <View style={[styles.container, style]}>
       {illustration ?? <Illustration sprite={sprite} tint={tint} size={200} />}
       <View style={[styles.text, isCompact && styles.compactText]}>
-        {isSpoken
-          ? <SpokenHeading isCentered text={title} spokenText={[title, message].filter(Boolean).join('\n')} variant={titleVariant} />
-          : <Text role='heading' variant={titleVariant} align='center'>{title}</Text>}
-        {message && <Text variant={isSpoken ? 'story' : 'body'} color={colors.textSecondary} align='center'>{message}</Text>}
+        <TitledMessage title={title} message={message} titleVariant={titleVariant} isSpoken={isSpoken} />
       </View>
       {children && <View style={styles.actions}>{children}</View>}
     </View>

@@ -21,14 +21,17 @@ export const ListRow = ({
       style={[styles.row, style]}
       containerStyle={[hasDivider && styles.divider]}
     >
-      {left}
-      {(sprite || icon) && <IconTile sprite={sprite} icon={icon} color={color} tint={isDestructive ? colors.errorContainer : tint} />}
-      <ListItem.Content>
-        <Text variant='label' color={color} style={styles.text}>{title}</Text>
-        {subtitle ? <Text variant='footnote' color={colors.textSecondary} style={styles.text}>{subtitle}</Text> : null}
-      </ListItem.Content>
-      {right}
-      {onPress && <Icon name='chevron-right' size={14} color={colors.textSecondary} />}
+      {/* One child, because ListItem inserts a spacer after each, even before an absent one. */}
+      <>
+        {left}
+        {(sprite || icon) && <IconTile sprite={sprite} icon={icon} color={color} tint={isDestructive ? colors.errorContainer : tint} />}
+        <ListItem.Content>
+          <Text variant='label' color={color} style={styles.text}>{title}</Text>
+          {subtitle ? <Text variant='footnote' color={colors.textSecondary} style={styles.text}>{subtitle}</Text> : null}
+        </ListItem.Content>
+        {right}
+        {onPress && <Icon name='chevron-right' size={14} color={colors.textSecondary} />}
+      </>
     </ListItem>
   )
 }

@@ -55,7 +55,6 @@ export const elementsTheme = createTheme({
       rightIconContainerStyle: { paddingRight: 0, paddingLeft: spacing.xs }
     },
     ListItem: {
-      pad: 0,
       containerStyle: { minHeight: 66, gap: spacing.sm, padding: 0, paddingVertical: 10, backgroundColor: colors.transparent }
     },
     Overlay: {

@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
   profile: { backgroundColor: colors.surface, ...shadow },
   add: { paddingVertical: spacing.sm, borderWidth: 2, borderStyle: 'dashed', borderColor: colors.outline, backgroundColor: colors.background },
   plus: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill, backgroundColor: colors.surface, ...shadow },
-  labels: { flexGrow: 1, alignSelf: 'stretch', justifyContent: 'flex-end', gap: 2 }
+  labels: { flexGrow: 1, alignSelf: 'stretch', justifyContent: 'center', gap: 2 }
 })
