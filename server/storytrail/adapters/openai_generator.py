@@ -4,6 +4,7 @@ from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
 from typing import Any, Self, TypeVar
 
+import aiohttp
 import openai
 import structlog
 from openai.types import ReasoningEffort
@@ -95,6 +96,8 @@ class OpenAINodeGenerator:
             # The pipeline owns the retry and the overall deadline.
             max_retries=0,
             timeout=openai.Timeout(30, connect=5),
+            # The default transport scans its whole connection pool for each request.
+            http_client=openai.DefaultAioHttpClient(),
         )
         return cls(
             client,
@@ -194,5 +197,8 @@ def _translate_provider_errors(operation: str) -> Iterator[None]:
         yield
     except openai.APIStatusError as error:
         raise GeneratorUnavailableError(f"{operation} failed: status_code={error.status_code}") from None
+    except (openai.APIConnectionError, aiohttp.ClientError):
+        # The SDK reports a refused connection as a timeout, and does not wrap a malformed HTTP response.
+        raise GeneratorUnavailableError(f"{operation} failed: APIConnectionError") from None
     except (openai.APIError, ValidationError) as error:
         raise GeneratorUnavailableError(f"{operation} failed: {type(error).__name__}") from None

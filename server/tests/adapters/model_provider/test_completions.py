@@ -1,3 +1,4 @@
+import asyncio
 import json
 import socket
 import traceback
@@ -141,15 +142,30 @@ async def test_hanging_provider_is_unavailable_at_the_deadline(generator, model_
         await generate_validated_node(generator, build_node_request(), timeout_seconds=0.2)
 
 
+async def assert_connection_error(server_socket):
+    base_url = f"http://127.0.0.1:{server_socket.getsockname()[1]}/v1"
+    generator = OpenAINodeGenerator.from_settings(ModelSettings(api_key="test", base_url=base_url))
+
+    with pytest.raises(GeneratorUnavailableError, match="APIConnectionError"):
+        await generator.generate_node(build_node_request())
+    await generator.close()
+
+
 async def test_refused_connection_is_unavailable():
     with socket.socket() as idle_socket:
         idle_socket.bind(("127.0.0.1", 0))
-        base_url = f"http://127.0.0.1:{idle_socket.getsockname()[1]}/v1"
-        generator = OpenAINodeGenerator.from_settings(ModelSettings(api_key="test", base_url=base_url))
 
-        with pytest.raises(GeneratorUnavailableError, match="APIConnectionError"):
-            await generator.generate_node(build_node_request())
-        await generator.close()
+        await assert_connection_error(idle_socket)
+
+
+async def test_malformed_http_response_is_unavailable():
+    async def send_malformed_response(reader, writer):
+        writer.write(b"not HTTP\r\n\r\n")
+        await reader.read()
+        writer.close()
+
+    async with await asyncio.start_server(send_malformed_response, "127.0.0.1", 0) as server:
+        await assert_connection_error(server.sockets[0])
 
 
 async def test_token_usage_adds_up(generator, model_server):
