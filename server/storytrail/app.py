@@ -12,6 +12,7 @@ from storytrail.auth.router import router as auth_router
 from storytrail.completion.router import router as completion_router
 from storytrail.core.database import Database
 from storytrail.core.error_handlers import add_error_handlers
+from storytrail.core.garbage_collection import freeze_startup_objects
 from storytrail.core.logging import RequestLogMiddleware
 from storytrail.core.schemas import ErrorResponse
 from storytrail.core.settings import Settings
@@ -74,5 +75,6 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
 
 @asynccontextmanager
 async def _run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    freeze_startup_objects()
     yield
     await app.state.context.close()

@@ -2,9 +2,11 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy import bindparam
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -25,37 +27,35 @@ class Caller:
     token_id: UUID
 
 
-def _load_key(context: Context) -> jwt.Key:
-    return jwt.Key.load(context.settings.jwt_secret.get_secret_value(), "HS256")
+def _load_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), "HS256")
+
+
+@lru_cache(maxsize=10_000)
+def _verify_signature(token: str, secret: SecretStr) -> UUID:
+    """Return the token's id. Expiry and revocation are left to the database, so the result never changes."""
+    try:
+        claims = jwt.decode(token, _load_key(secret), options={"require": ["jti"], "verify_exp": False})
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError("the bearer token is invalid") from error
+    return UUID(claims["jti"])
 
 
 def issue_token(context: Context, session: AsyncSession, *, account_id: UUID) -> str:
     record = AuthToken(account_id=account_id, expires_at=context.clock.now() + TOKEN_LIFETIME)
     session.add(record)
     claims = {"sub": str(account_id), "jti": str(record.id), "exp": record.expires_at}
-    return jwt.encode(claims, _load_key(context))
+    return jwt.encode(claims, _load_key(context.settings.jwt_secret))
 
 
 async def authenticate_token(context: Context, token: str) -> Caller:
-    try:
-        # The query below checks the expiry against the context's clock.
-        claims = jwt.decode(
-            token,
-            _load_key(context),
-            options={"require": ["jti"], "verify_exp": False},
-        )
-    except jwt.InvalidTokenError as error:
-        raise UnauthorizedError("the bearer token is invalid") from error
-
-    token_id = UUID(claims["jti"])
-    async with context.database.read() as session:
-        result = await session.exec(
-            _SELECT_TOKEN_ACCOUNT, params={"token_id": token_id, "now": context.clock.now()}
-        )
-        account_id = result.first()
-    if account_id is None:
+    token_id = _verify_signature(token, context.settings.jwt_secret)
+    rows = await context.database.fetch_rows(
+        _SELECT_TOKEN_ACCOUNT, token_id=token_id, now=context.clock.now()
+    )
+    if not rows:
         raise UnauthorizedError("the bearer token is expired or revoked")
-    return Caller(account_id=account_id, token_id=token_id)
+    return Caller(account_id=rows[0].account_id, token_id=token_id)
 
 
 async def revoke_token(context: Context, token_id: UUID) -> None:

@@ -1,8 +1,10 @@
 """The connection pool, and the two kinds of database session that services open."""
 
+from collections.abc import Sequence
 from contextlib import AbstractAsyncContextManager
+from typing import Any
 
-from sqlalchemy import URL, make_url
+from sqlalchemy import URL, Executable, Row, make_url
 from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -21,13 +23,16 @@ class Database:
             pool_size=settings.database_pool_size,
             max_overflow=0,
             hide_parameters=True,
+            # Reads are the more frequent, so transactions pay for switching a connection's mode.
+            isolation_level="AUTOCOMMIT",
+            skip_autocommit_rollback=True,
         )
         self._transaction_sessions = async_sessionmaker(
-            self.engine, class_=AsyncSession, expire_on_commit=False
+            self.engine.execution_options(isolation_level="READ COMMITTED"),
+            class_=AsyncSession,
+            expire_on_commit=False,
         )
-        self._read_sessions = async_sessionmaker(
-            self.engine.execution_options(isolation_level="AUTOCOMMIT"), class_=AsyncSession
-        )
+        self._read_sessions = async_sessionmaker(self.engine, class_=AsyncSession)
 
     def begin(self) -> AbstractAsyncContextManager[AsyncSession]:
         """Open a transaction that commits when the block ends and rolls back on an exception."""
@@ -36,6 +41,13 @@ class Database:
     def read(self) -> AsyncSession:
         """Open a session for queries only. It saves the BEGIN and ROLLBACK round trips."""
         return self._read_sessions()
+
+    async def fetch_rows(
+        self, statement: Executable, **parameters: object
+    ) -> Sequence[Row[*tuple[Any, ...]]]:
+        """Run one query without a session, whose setup would cost as much as the query."""
+        async with self.engine.connect() as connection:
+            return (await connection.execute(statement, parameters)).all()
 
     async def close(self) -> None:
         await self.engine.dispose()

@@ -3,6 +3,7 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -11,19 +12,23 @@ from storytrail.practice_words.models import PracticeWord
 
 MASTERY_STORY_COUNT = 5
 
+_SELECT_UNMASTERED_WORDS = (
+    select(PracticeWord)
+    .where(
+        PracticeWord.profile_id == bindparam("profile_id"),
+        PracticeWord.language == bindparam("language"),
+        ~col(PracticeWord.mastered),
+    )
+    .order_by(col(PracticeWord.times_seen), col(PracticeWord.created_at), col(PracticeWord.folded_word))
+)
+
 
 async def list_unmastered_words(
     session: AsyncSession, *, profile_id: UUID, language: Language
 ) -> Sequence[PracticeWord]:
     """Return the words least seen first, then oldest first."""
     words = await session.exec(
-        select(PracticeWord)
-        .where(
-            PracticeWord.profile_id == profile_id,
-            PracticeWord.language == language,
-            ~col(PracticeWord.mastered),
-        )
-        .order_by(col(PracticeWord.times_seen), col(PracticeWord.created_at), col(PracticeWord.folded_word))
+        _SELECT_UNMASTERED_WORDS, params={"profile_id": profile_id, "language": language}
     )
     return words.all()
 

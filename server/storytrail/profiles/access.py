@@ -15,6 +15,7 @@ from storytrail.subscriptions.entitlement import require_entitlement
 _SELECT_OWNED_PROFILE = select(Profile).where(
     Profile.id == bindparam("profile_id"), Profile.account_id == bindparam("account_id")
 )
+_LOCK_OWNED_PROFILE = _SELECT_OWNED_PROFILE.with_for_update()
 _SELECT_PROFILE_IDS_BY_PRIORITY = (
     select(Profile.id)
     .where(Profile.account_id == bindparam("account_id"))
@@ -25,7 +26,7 @@ _SELECT_PROFILE_IDS_BY_PRIORITY = (
 async def get_owned_profile(
     session: AsyncSession, *, account_id: UUID, profile_id: UUID, for_update: bool = False
 ) -> Profile:
-    statement = _SELECT_OWNED_PROFILE.with_for_update() if for_update else _SELECT_OWNED_PROFILE
+    statement = _LOCK_OWNED_PROFILE if for_update else _SELECT_OWNED_PROFILE
     profile = (
         await session.exec(statement, params={"account_id": account_id, "profile_id": profile_id})
     ).first()
@@ -34,19 +35,16 @@ async def get_owned_profile(
     return profile
 
 
-async def list_uncovered_profile_ids(
-    session: AsyncSession, *, account_id: UUID, profile_limit: int
-) -> list[UUID]:
+async def list_uncovered_profile_ids(context: Context, *, account_id: UUID, profile_limit: int) -> list[UUID]:
     """Return the profiles beyond profile_limit. The adult's latest pick is covered first, then the oldest."""
-    profile_ids = await session.exec(_SELECT_PROFILE_IDS_BY_PRIORITY, params={"account_id": account_id})
-    return list(profile_ids)[profile_limit:]
+    rows = await context.database.fetch_rows(_SELECT_PROFILE_IDS_BY_PRIORITY, account_id=account_id)
+    return [row.id for row in rows[profile_limit:]]
 
 
 async def require_generation_access(context: Context, *, account_id: UUID, profile_id: UUID) -> None:
     entitlement = await require_entitlement(context, account_id)
-    async with context.database.read() as session:
-        uncovered_ids = await list_uncovered_profile_ids(
-            session, account_id=account_id, profile_limit=entitlement.profile_limit
-        )
+    uncovered_ids = await list_uncovered_profile_ids(
+        context, account_id=account_id, profile_limit=entitlement.profile_limit
+    )
     if profile_id in uncovered_ids:
         raise ProfileNotInPlanError(f"the plan does not cover profile {profile_id}")

@@ -45,12 +45,12 @@ async def list_profiles(context: Context, *, account_id: UUID) -> list[ProfileRe
             .order_by(col(Profile.created_at), col(Profile.id))
         )
         responses = [ProfileResponse.model_validate(profile) for profile in profiles]
-        if entitlement.is_entitled and len(responses) > entitlement.profile_limit:
-            uncovered_ids = await list_uncovered_profile_ids(
-                session, account_id=account_id, profile_limit=entitlement.profile_limit
-            )
-            for response in responses:
-                response.can_generate = response.id not in uncovered_ids
+    if entitlement.is_entitled and len(responses) > entitlement.profile_limit:
+        uncovered_ids = await list_uncovered_profile_ids(
+            context, account_id=account_id, profile_limit=entitlement.profile_limit
+        )
+        for response in responses:
+            response.can_generate = response.id not in uncovered_ids
     return responses
 
 

@@ -4,6 +4,7 @@ from datetime import datetime
 from uuid import UUID
 
 import structlog
+from sqlalchemy import bindparam
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -18,10 +19,12 @@ from storytrail.subscriptions.rules import ENTITLED_STATUSES, calculate_refresh_
 
 logger = structlog.get_logger()
 
+_SELECT_SUBSCRIPTION = select(Subscription).where(Subscription.account_id == bindparam("account_id"))
+
 
 async def read_subscription(context: Context, account_id: UUID) -> Subscription | None:
     async with context.database.read() as session:
-        return await session.get(Subscription, account_id)
+        return (await session.exec(_SELECT_SUBSCRIPTION, params={"account_id": account_id})).first()
 
 
 async def lock_subscription(session: AsyncSession, account_id: UUID) -> Subscription | None:
