@@ -50,12 +50,11 @@ def issue_token(context: Context, session: AsyncSession, *, account_id: UUID) ->
 
 async def authenticate_token(context: Context, token: str) -> Caller:
     token_id = _verify_signature(token, context.settings.jwt_secret)
-    rows = await context.database.fetch_rows(
-        _SELECT_TOKEN_ACCOUNT, token_id=token_id, now=context.clock.now()
-    )
-    if not rows:
+    result = await context.database.execute(_SELECT_TOKEN_ACCOUNT, token_id=token_id, now=context.clock.now())
+    account_id = result.scalar()
+    if account_id is None:
         raise UnauthorizedError("the bearer token is expired or revoked")
-    return Caller(account_id=rows[0].account_id, token_id=token_id)
+    return Caller(account_id=account_id, token_id=token_id)
 
 
 async def revoke_token(context: Context, token_id: UUID) -> None:

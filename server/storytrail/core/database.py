@@ -1,10 +1,12 @@
-"""The connection pool, and the two kinds of database session that services open."""
+"""The connection pool, and the three ways in which services use it.
 
-from collections.abc import Sequence
+Statements on frequent paths are module constants with bound parameters, since building one is costly.
+"""
+
 from contextlib import AbstractAsyncContextManager
 from typing import Any
 
-from sqlalchemy import URL, Executable, Row, make_url
+from sqlalchemy import URL, Executable, Result, make_url
 from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -42,12 +44,10 @@ class Database:
         """Open a session for queries only. It saves the BEGIN and ROLLBACK round trips."""
         return self._read_sessions()
 
-    async def fetch_rows(
-        self, statement: Executable, **parameters: object
-    ) -> Sequence[Row[*tuple[Any, ...]]]:
-        """Run one query without a session, whose setup would cost as much as the query."""
+    async def execute(self, statement: Executable, **parameters: object) -> Result[*tuple[Any, ...]]:
+        """Run and commit one statement without a session, whose setup would cost as much as the statement."""
         async with self.engine.connect() as connection:
-            return (await connection.execute(statement, parameters)).all()
+            return await connection.execute(statement, parameters)
 
     async def close(self) -> None:
         await self.engine.dispose()

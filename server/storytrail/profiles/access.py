@@ -37,8 +37,8 @@ async def get_owned_profile(
 
 async def list_uncovered_profile_ids(context: Context, *, account_id: UUID, profile_limit: int) -> list[UUID]:
     """Return the profiles beyond profile_limit. The adult's latest pick is covered first, then the oldest."""
-    rows = await context.database.fetch_rows(_SELECT_PROFILE_IDS_BY_PRIORITY, account_id=account_id)
-    return [row.id for row in rows[profile_limit:]]
+    result = await context.database.execute(_SELECT_PROFILE_IDS_BY_PRIORITY, account_id=account_id)
+    return list(result.scalars())[profile_limit:]
 
 
 async def require_generation_access(context: Context, *, account_id: UUID, profile_id: UUID) -> None:

@@ -16,7 +16,7 @@ async def single_connection_database(database_url):
 async def test_transaction_rolls_back_on_a_connection_that_served_a_read(single_connection_database, clock):
     account = Account(auth_subject="a@example.com", email="a@example.com", created_at=clock.now())
     select_account = select(Account.id).where(Account.id == account.id)
-    await single_connection_database.fetch_rows(select_account)
+    await single_connection_database.execute(select_account)
 
     with pytest.raises(RuntimeError):
         async with single_connection_database.begin() as session:
@@ -24,7 +24,7 @@ async def test_transaction_rolls_back_on_a_connection_that_served_a_read(single_
             await session.flush()
             raise RuntimeError
 
-    assert await single_connection_database.fetch_rows(select_account) == []
+    assert (await single_connection_database.execute(select_account)).all() == []
 
 
 async def test_reads_share_no_transaction_on_a_connection_that_served_one(single_connection_database):
