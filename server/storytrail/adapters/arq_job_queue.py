@@ -17,6 +17,7 @@ from storytrail.adapters.redis_connection import (
     REDIS_ERRORS,
     BackgroundWriter,
     create_connection_pool,
+    raise_if_cancelled,
 )
 from storytrail.runtime.context import Context
 from storytrail.runtime.jobs import Job
@@ -69,6 +70,10 @@ class _Worker(Worker):
         # A running job stays in arq's queue, and checking it costs four round trips on every poll.
         await super().start_jobs([job_id for job_id in job_ids if job_id.decode() not in self.tasks])
 
+    async def heart_beat(self) -> None:
+        raise_if_cancelled()
+        await super().heart_beat()
+
     async def wait_for_jobs(self, timeout_seconds: float | None = None) -> None:
         if self.tasks:
             await asyncio.wait(self.tasks.values(), timeout=timeout_seconds)
@@ -96,6 +101,7 @@ async def _poll_queue(context: Context, jobs: Sequence[Job], queue_name: str) ->
         try:
             await worker.async_run()
         except REDIS_ERRORS as error:
+            raise_if_cancelled()
             if not is_outage_logged:
                 logger.warning("worker_disconnected", error=type(error).__name__)
             is_outage_logged = True

@@ -26,6 +26,16 @@ def create_connection_pool(redis_url: str) -> ConnectionPool:
     )
 
 
+def raise_if_cancelled() -> None:
+    """Call this in every loop around redis-py.
+
+    Its writes use asyncio.wait_for, which in Python 3.11 drops a cancellation that arrives as the write ends.
+    """
+    task = asyncio.current_task()
+    if task is not None and task.cancelling():
+        raise asyncio.CancelledError
+
+
 class BackgroundWriter:
     """Runs writes outside the caller's task, so that a stopped or hung Redis delays no request."""
 

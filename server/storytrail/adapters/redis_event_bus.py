@@ -15,6 +15,7 @@ from storytrail.adapters.redis_connection import (
     REDIS_ERRORS,
     BackgroundWriter,
     create_connection_pool,
+    raise_if_cancelled,
 )
 from storytrail.runtime.protocols import Event
 
@@ -72,6 +73,7 @@ class RedisEventBus:
         while True:
             with suppress(*REDIS_ERRORS):
                 await self._receive_messages()
+            raise_if_cancelled()
             if self._is_listening.is_set():
                 logger.warning("event_bus_disconnected")
                 self._is_listening.clear()
@@ -81,6 +83,7 @@ class RedisEventBus:
         async with self._redis.pubsub() as subscription:
             await subscription.subscribe(CHANNEL)
             while True:
+                raise_if_cancelled()
                 message = await subscription.get_message(timeout=PING_INTERVAL_SECONDS)
                 if message is None:
                     # Only a write reveals a connection whose peer has gone.

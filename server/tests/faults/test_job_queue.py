@@ -1,7 +1,9 @@
 import asyncio
+from contextlib import suppress
 from datetime import UTC, datetime
 
 import pytest
+from arq import ArqRedis
 from redis.asyncio import Redis
 
 from storytrail.adapters import arq_job_queue
@@ -128,3 +130,22 @@ async def test_worker_that_starts_without_redis_connects_later(
     await job_queue.enqueue("record_label", label="first")
 
     assert await recorder.wait_for_start() == "first"
+
+
+async def test_worker_stops_although_the_redis_client_drops_the_cancellation(monkeypatch, start_worker):
+    is_polling = asyncio.Event()
+
+    async def drop_first_cancellation(*_arguments, **_options):
+        if not is_polling.is_set():
+            is_polling.set()
+            with suppress(asyncio.CancelledError):
+                await asyncio.Event().wait()
+        return []
+
+    monkeypatch.setattr(ArqRedis, "zrangebyscore", drop_first_cancellation)
+    worker = start_worker()
+    await is_polling.wait()
+
+    worker.cancel()
+
+    assert await asyncio.wait([worker], timeout=30) == ({worker}, set())

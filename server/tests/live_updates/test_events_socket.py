@@ -1,25 +1,20 @@
-import asyncio
-import socket
 from contextlib import asynccontextmanager
+from urllib.parse import urlsplit
 
 import pytest
-import uvicorn
 from websockets import ConnectionClosed
 
 from storytrail.live_updates import router
 from storytrail.runtime.protocols import Event, EventType
 from tests.support.event_sockets import connect_socket, open_authenticated_socket, receive_json
+from tests.support.loopback import serve_on_loopback
 from tests.support.processes import wait_until
 
 
 @pytest.fixture(scope="module")
 async def listening_port(api):
-    server = uvicorn.Server(uvicorn.Config(api, lifespan="off", log_config=None))
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        serving = asyncio.create_task(server.serve([listener]))
-        yield listener.getsockname()[1]
-        server.should_exit = True
-        await serving
+    async with serve_on_loopback(api) as base_url:
+        yield urlsplit(base_url).port
 
 
 @pytest.fixture
