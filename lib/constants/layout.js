@@ -26,5 +26,3 @@ export const shadow = Platform.OS === 'android' && Platform.Version < ANDROID_BO
 
 /** Fills a phone's width and centers the content on a tablet. */
 export const contentColumn = { width: '100%', maxWidth: layout.maxContentWidth, alignSelf: 'center' }
-
-export const pressedStyle = { opacity: 0.7 }
