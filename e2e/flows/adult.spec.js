@@ -137,3 +137,37 @@ test('a second adult adds a year with an emailed code', async ({ app, family, pa
   await expect(app.getButton(/^Account/)).toBeVisible()
   expect((await family.request('GET', '/account')).adultBirthYears).toContain(1979)
 })
+
+test('the background closes the gate over an open sheet, and passing it resumes the edit', async ({ app, family, page, t }) => {
+  const setVisibility = state => page.evaluate(value => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true })
+    document.dispatchEvent(new Event('visibilitychange'))
+  }, state)
+  const profile = await family.createProfile({ lexile: 500 })
+  await app.open(family)
+  await openHub({ app, t })
+  await app.getButton(/^Profile and reading settings/).click()
+  await app.getButton(t('profileForm.raiseLevel')).click()
+  await app.getButton(/^Birth year/).click()
+
+  await setVisibility('hidden')
+  await setVisibility('visible')
+
+  await expect(page.getByRole('radio')).toHaveCount(0)
+  await app.passGate()
+  await page.getByRole('radio', { name: '2017' }).click()
+  await app.getButton(t('profileForm.save')).click()
+  await expect(app.getText(t('profilePicker.title'))).toBeVisible()
+  expect(await family.request('GET', `/profiles/${profile.id}`)).toMatchObject({ lexile: 550, birthYear: 2017 })
+})
+
+test('dragging the slider to its end sets the highest level', async ({ app, family, page, t }) => {
+  await family.createProfile({ lexile: 500 })
+  await app.open(family)
+  await openHub({ app, t })
+  await app.getButton(/^Profile and reading settings/).click()
+
+  await page.getByRole('slider', { name: t('profileForm.level') }).dragTo(app.getButton(t('profileForm.raiseLevel')), { steps: 5 })
+
+  await expect(app.getText('1400L')).toBeVisible()
+})

@@ -12,8 +12,9 @@ import { QueryBoundary } from '../../components/QueryBoundary'
 import { Screen } from '../../components/Screen'
 import { ScreenHeader } from '../../components/ScreenHeader'
 import { SectionHeading } from '../../components/SectionHeading'
+import { Text } from '../../components/Text'
 import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard'
-import { tints } from '../../constants/colors'
+import { colors, tints } from '../../constants/colors'
 import { spacing } from '../../constants/layout'
 import { DeleteWordSheet } from './DeleteWordSheet'
 import { EditDefinitionSheet } from './EditDefinitionSheet'
@@ -74,6 +75,7 @@ const WordList = ({ profile, onBack }) => {
                 />
               ))}
             </Card>
+            <Text variant='footnote' color={colors.textSecondary} align='center'>{t('wordList.listHint')}</Text>
           </>
         )}
       </QueryBoundary>
