@@ -12,6 +12,8 @@ function createProject (platform) {
     testMatch: ['<rootDir>/__tests__/**/*.test.js'],
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`, '/node_modules/@react-native/babel-preset/'],
+    // StatusBar keeps an immediate across tests, and Node hangs when its clearImmediate receives a fake one.
+    fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.js']
   }

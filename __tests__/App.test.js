@@ -3,9 +3,10 @@ import { ErrorBoundary } from '../lib/ErrorBoundary'
 import { Text } from '../lib/components/Text'
 import {
   buildEmptyEntitlement, buildEntitlement, buildNode, buildProfile, buildStorePurchase, buildStory, changeAppState, createDeferred,
-  createMockBillingStore, CREDENTIALS, renderApp, renderWithProviders, replyError
+  createMockBillingStore, CREDENTIALS, renderWithProviders, replyError
 } from './support'
 import { press, typeInto } from './support/actions'
+import { renderApp } from './support/renderApp'
 
 const profile = buildProfile({ storyCount: 1 })
 const story = buildStory({ profileId: profile.id, nodes: [buildNode()] })

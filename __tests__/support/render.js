@@ -41,7 +41,7 @@ afterEach(() => openServers.splice(0).forEach(server => server.close()))
  */
 
 /** @param {RenderOptions} options */
-function createEnvironment ({ routes, services, isSignedIn = true, isOnline = true } = {}) {
+export function createEnvironment ({ routes, services, isSignedIn = true, isOnline = true } = {}) {
   const server = createFakeServer({ ...DEFAULT_ROUTES, ...routes })
   server.setOnline(isOnline)
   openServers.push(server)
@@ -64,7 +64,7 @@ async function createProviders (options = {}) {
 }
 
 /** Lets effects that only wait for promises finish inside `act`. */
-const flushEffects = () => act(async () => {})
+export const flushEffects = () => act(async () => {})
 
 /** @param {RenderOptions} [options] */
 export async function renderWithProviders (element, options) {
@@ -99,14 +99,4 @@ export async function renderScreen (Screen, { name = Screen.name.replace(/Screen
     options
   )
   return { ...view, navigation }
-}
-
-/** @param {RenderOptions} [options] */
-export async function renderApp (options) {
-  // Required here so that a test of one screen does not load every screen.
-  const { App } = require('../../lib/App')
-  const environment = createEnvironment(options)
-  const view = render(<App services={environment.services} />)
-  await flushEffects()
-  return { ...view, ...environment }
 }

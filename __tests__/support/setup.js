@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { timeoutManager } from '@tanstack/react-query'
-import { configure } from '@testing-library/react-native'
+import { notifyManager, timeoutManager } from '@tanstack/react-query'
+import { act, configure } from '@testing-library/react-native'
 
 jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest/async-storage-mock'))
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'))
@@ -14,6 +14,9 @@ jest.mock('expo-localization', () => ({
 
 // The first render of a test file also loads modules lazily.
 configure({ asyncUtilTimeout: 10_000 })
+
+// React Query notifies components from a timer, outside the `act` call of the test.
+notifyManager.setNotifyFunction(notify => act(() => { notify() }))
 
 // React Query's garbage collection timers would keep the process alive for minutes.
 timeoutManager.setTimeoutProvider({
