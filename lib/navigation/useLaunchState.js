@@ -14,12 +14,16 @@ function needsPaywall ({ entitlement, profiles, isNewSignIn }) {
  * and locked on a later launch with no profile. With an empty cache it opens when the server has answered.
  */
 export function useLaunchState (navigationRef) {
-  const { isNewSignIn } = useSessionContext()
+  const session = useSessionContext()
+  const [isNewSignIn] = useState(session.isNewSignIn.get)
   const isPaywallNeeded = needsPaywall({ entitlement: useEntitlement().data, profiles: useProfiles().data, isNewSignIn })
   const isDecided = useRef(isPaywallNeeded !== undefined)
   const [initialState] = useState(() => ({
     routes: [{ name: 'ProfilePicker' }, ...(isPaywallNeeded ? [{ name: 'Paywall', params: { isUngated: isNewSignIn } }] : [])]
   }))
+
+  // A navigator that remounts after a rendering error must not skip the gate again.
+  useEffect(() => session.isNewSignIn.set(false), [session])
 
   useEffect(() => {
     if (isDecided.current || isPaywallNeeded === undefined) return

@@ -35,7 +35,7 @@ export function createSessionManager (services) {
     const accountSession = await loadAccountSession(services, credentials, { onUnauthorized: () => endSession({ isExpired: true }) })
     return {
       ...accountSession,
-      isNewSignIn,
+      isNewSignIn: createObservable(isNewSignIn),
       isExpired: false,
       hasEnded: () => isEnded,
       signOut: () => endSession({ isExpired: false })

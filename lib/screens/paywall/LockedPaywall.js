@@ -9,16 +9,17 @@ import { colors } from '../../constants/colors'
 import { spacing } from '../../constants/layout'
 import { PaywallFrame } from './PaywallFrame'
 import { LockedPlanCard } from './PlanCard'
+import { useHasSavedStories } from './useHasSavedStories'
 
 /** What a child sees: no price, link or purchase. */
 export function LockedPaywall ({ onAskAdult, onClose }) {
   const { t } = useTranslation()
   const title = t('paywall.title.locked')
-  const message = t('paywall.lockedMessage')
+  const message = t(useHasSavedStories() ? 'paywall.lockedMessage.savedStories' : 'paywall.lockedMessage.noStories')
 
   return (
     <PaywallFrame
-      sceneHeight={380}
+      sceneHeight={420}
       header={<ScreenHeader onBack={onClose} />}
       footer={
         <ActionBar speakerText={t('common.askGrownUp')}>

@@ -3,10 +3,10 @@ import { Scene } from '../../components/Scene'
 import { SceneScreen } from '../../components/SceneScreen'
 import { spacing } from '../../constants/layout'
 
-const renderScene = ({ height }) => <Scene theme='ocean' avatar='tiger-face' spriteId='turtle' height={height} />
+const renderScene = ({ height }) => <Scene theme='ocean' avatar='tiger-face' spriteId='turtle' hasStaticSprites={false} height={height} />
 
-export function PaywallFrame ({ sceneHeight = 236, ...props }) {
-  return <SceneScreen scene={renderScene} sceneHeight={sceneHeight} contentStyle={styles.content} {...props} />
+export function PaywallFrame (props) {
+  return <SceneScreen scene={renderScene} contentStyle={styles.content} {...props} />
 }
 
 const styles = StyleSheet.create({

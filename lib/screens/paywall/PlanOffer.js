@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
-import { useProfiles } from '../../api'
+import { useWindowDimensions, View } from 'react-native'
 import { Button } from '../../components/Button'
 import { PillButton } from '../../components/PillButton'
 import { ScreenHeader } from '../../components/ScreenHeader'
 import { StatusBanner } from '../../components/StatusBanner'
 import { Text } from '../../components/Text'
 import { colors } from '../../constants/colors'
+import { layout } from '../../constants/layout'
 import { useErrorMessage } from '../../hooks/useErrorMessage'
 import { BenefitList } from './BenefitList'
 import { OfferActions } from './OfferActions'
@@ -14,6 +14,7 @@ import { AccountLinks, LegalLinks } from './OfferLinks'
 import { PaywallFrame } from './PaywallFrame'
 import { PlanList, PlanListSkeleton } from './PlanList'
 import { useCheckout } from './useCheckout'
+import { useHasSavedStories } from './useHasSavedStories'
 import { useOffer } from './useOffer'
 
 function getTitleKey ({ kind, product }) {
@@ -33,19 +34,24 @@ export function PlanOffer ({ isAfterSignIn, onClose }) {
   const { t } = useTranslation()
   const offer = useOffer()
   const checkout = useCheckout()
-  const hasSavedStories = useProfiles().data?.some(({ storyCount }) => storyCount > 0)
+  const hasSavedStories = useHasSavedStories()
   const isFirstOffer = offer.kind === 'subscribe'
+  // In a short window the prices come first, so that they are visible above the purchase button.
+  const isCompact = useWindowDimensions().height < layout.compactHeight
+  const benefits = (isFirstOffer || !offer.isPurchasable) && <BenefitList />
   const restoreButton = <PillButton title={t('paywall.restore')} isLoading={checkout.isRestoring} onPress={() => checkout.restorePurchases()} />
 
   return (
     <PaywallFrame
+      sceneHeight={isFirstOffer ? 236 : 310}
       header={<ScreenHeader onClose={isAfterSignIn ? undefined : onClose} right={restoreButton} />}
       footer={<OfferActions offer={offer} checkout={checkout} />}
     >
-      <Text role='heading' variant={isFirstOffer ? 'display' : 'title'} align='center'>{t(`paywall.title.${getTitleKey(offer)}`)}</Text>
+      <Text role='heading' variant={isFirstOffer && !isCompact ? 'display' : 'title'} align='center'>{t(`paywall.title.${getTitleKey(offer)}`)}</Text>
       {!isFirstOffer && <Text align='center' color={colors.textSecondary}>{t(`paywall.notice.${offer.kind}`)}</Text>}
-      {(isFirstOffer || !offer.isPurchasable) && <BenefitList />}
+      {!isCompact && benefits}
       {offer.isPurchasable && <Plans offer={offer} disabled={checkout.isBusy} />}
+      {isCompact && benefits}
       {isAfterSignIn && hasSavedStories && <Button variant='secondary' size='medium' icon='book-open' title={t('paywall.savedStories')} onPress={onClose} />}
       {offer.isPurchasable && <Text variant='footnote' align='center' color={colors.textSecondary}>{t('paywall.cancellation')}</Text>}
       <View>
