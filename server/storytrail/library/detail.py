@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import col, select
 
 from storytrail.library.schemas import StoryResponse
@@ -12,19 +13,20 @@ from storytrail.stories.access import get_owned_story
 from storytrail.stories.schemas import build_node_response
 from storytrail.stories.state import list_nodes, list_story_words
 
+_SELECT_READING_SESSIONS = (
+    select(ReadingSession)
+    .where(ReadingSession.story_id == bindparam("story_id"))
+    .order_by(col(ReadingSession.started_at))
+)
+
 
 async def get_story(context: Context, *, account_id: UUID, story_id: UUID) -> StoryResponse:
-    sessions_statement = (
-        select(ReadingSession)
-        .where(ReadingSession.story_id == story_id)
-        .order_by(col(ReadingSession.started_at))
-    )
     async with context.database.read() as session:
         story = await get_owned_story(session, account_id=account_id, story_id=story_id)
         nodes = await list_nodes(session, story_id)
         words = await list_story_words(session, story_id)
         quiz = await find_quiz(session, story_id)
-        reading_sessions = (await session.exec(sessions_statement)).all()
+        reading_sessions = (await session.exec(_SELECT_READING_SESSIONS, params={"story_id": story_id})).all()
 
     sprite_ids = {node.index: node.sprite_id for node in nodes}
     return StoryResponse.model_validate(

@@ -62,12 +62,11 @@ async def list_stories(
         "row_limit": limit + 1,
         **(decode_cursor(cursor) if cursor else MAX_SORT_KEY)._asdict(),
     }
-    async with context.database.read() as session:
-        connection = await session.connection()
-        result = await connection.execute(_SELECT_PAGE, parameters)
-        names, rows = list(result.keys()), result.all()
-        if not rows:
-            # Tells an empty page from a profile that the account does not have.
+    result = await context.database.execute(_SELECT_PAGE, **parameters)
+    names, rows = list(result.keys()), result.all()
+    if not rows:
+        # Tells an empty page from a profile that the account does not have.
+        async with context.database.read() as session:
             await get_owned_profile(session, account_id=account_id, profile_id=profile_id)
     items = [StorySummary.model_validate(dict(zip(names, row, strict=True))) for row in rows[:limit]]
     return StoryPage(items=items, next_cursor=encode_cursor(items[-1]) if len(rows) > limit else None)

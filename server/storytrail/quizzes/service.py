@@ -1,6 +1,7 @@
 from functools import partial
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -16,9 +17,11 @@ from storytrail.stories.models import StoryStatus
 from storytrail.stories.on_demand import serve_from_draft
 from storytrail.stories.state import StoryState
 
+_SELECT_QUIZ = select(Quiz).where(Quiz.story_id == bindparam("story_id"))
+
 
 async def find_quiz(session: AsyncSession, story_id: UUID) -> Quiz | None:
-    return (await session.exec(select(Quiz).where(Quiz.story_id == story_id))).first()
+    return (await session.exec(_SELECT_QUIZ, params={"story_id": story_id})).first()
 
 
 async def request_quiz(context: Context, *, account_id: UUID, story_id: UUID) -> Quiz:

@@ -7,17 +7,15 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, update
-from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from storytrail.generation.errors import GeneratorUnavailableError
 from storytrail.generation.pipeline import generate_validated_node, generate_validated_quiz
 from storytrail.generation.types import NodeRequest
 from storytrail.runtime.context import Context
+from storytrail.stories import draft_statements as statements
 from storytrail.stories.draft_inputs import DraftInput
-from storytrail.stories.models import DraftStatus, NodeDraft, Story
+from storytrail.stories.models import DraftStatus
 
 # A reader waits for a draft until it has run this long, which leaves time to generate it again.
 READER_TAKEOVER_AGE = timedelta(seconds=12)
@@ -26,11 +24,11 @@ POLL_INTERVAL_SECONDS = 0.05
 
 async def find_draft_content(session: AsyncSession, draft_input: DraftInput) -> dict[str, Any] | None:
     """Return the content of the ready draft for exactly these inputs."""
-    return (await session.exec(select(col(NodeDraft.content)).where(_match_draft(draft_input)))).first()
+    return (await session.exec(statements.SELECT_CONTENT, params=_build_key(draft_input))).first()
 
 
 async def delete_drafts(session: AsyncSession, story_id: UUID) -> None:
-    await session.exec(delete(NodeDraft).where(col(NodeDraft.story_id) == story_id))
+    await session.exec(statements.DELETE_STORY_DRAFTS, params={"draft_story_id": story_id})
 
 
 async def claim_drafts(
@@ -41,24 +39,15 @@ async def claim_drafts(
     All `draft_inputs` follow the same node of one story.
     """
     now = context.clock.now()
-    started = {"status": DraftStatus.STARTED, "started_at": now}
-    is_overdue = (col(NodeDraft.status) == DraftStatus.STARTED) & (
-        col(NodeDraft.started_at) <= now - takeover_age
+    result = await context.database.execute(
+        statements.CLAIM_DRAFTS,
+        draft_story_id=draft_inputs[0].story_id,
+        node_count=len(draft_inputs[0].request.earlier_nodes),
+        draft_hashes=[item.hash for item in draft_inputs],
+        now=now,
+        takeover_time=now - takeover_age,
     )
-    statement = (
-        insert(NodeDraft)
-        .on_conflict_do_update(
-            index_elements=["story_id", "input_hash"],
-            set_=started,
-            where=(col(NodeDraft.status) == DraftStatus.FAILED) | is_overdue,
-        )
-        .returning(col(NodeDraft.input_hash))
-    )
-    rows = [{"story_id": item.story_id, "input_hash": item.hash, **started} for item in draft_inputs]
-    async with context.database.begin() as session:
-        if not await _lock_story_if_current(session, draft_inputs[0]):
-            return []
-        claimed_hashes = set((await session.exec(statement, params=rows)).scalars())
+    claimed_hashes = set(result.scalars())
     return [item for item in draft_inputs if item.hash in claimed_hashes]
 
 
@@ -69,12 +58,9 @@ async def generate_draft(context: Context, draft_input: DraftInput, *, timeout_s
         content = await _generate_content(context, draft_input, timeout_seconds)
     finally:
         status = DraftStatus.FAILED if content is None else DraftStatus.READY
-        async with context.database.begin() as session:
-            await session.exec(
-                update(NodeDraft)
-                .where(_match_draft(draft_input), col(NodeDraft.status) != DraftStatus.READY)
-                .values(status=status, content=content)
-            )
+        await context.database.execute(
+            statements.FINISH_DRAFT, **_build_key(draft_input), new_status=status, new_content=content
+        )
 
 
 async def generate_or_await_draft(context: Context, draft_input: DraftInput, *, deadline: float) -> None:
@@ -104,27 +90,12 @@ async def _limit_concurrency(semaphore: asyncio.Semaphore, deadline: float) -> A
         semaphore.release()
 
 
-async def _lock_story_if_current(session: AsyncSession, draft_input: DraftInput) -> bool:
-    """Return False if the story was deleted or got another node after `draft_input` was built.
-
-    A promotion locks the story and then its drafts, so a claim must lock them in that order too.
-    """
-    statement = (
-        select(Story.id)
-        .where(Story.id == draft_input.story_id, Story.node_count == len(draft_input.request.earlier_nodes))
-        .with_for_update(read=True, key_share=True)
-    )
-    return (await session.exec(statement)).first() is not None
-
-
 async def _is_draft_running(context: Context, draft_input: DraftInput) -> bool:
-    statement = select(NodeDraft.input_hash).where(
-        _match_draft(draft_input),
-        NodeDraft.status == DraftStatus.STARTED,
-        NodeDraft.started_at > context.clock.now() - READER_TAKEOVER_AGE,
+    takeover_time = context.clock.now() - READER_TAKEOVER_AGE
+    result = await context.database.execute(
+        statements.SELECT_RUNNING_DRAFT, **_build_key(draft_input), takeover_time=takeover_time
     )
-    async with context.database.read() as session:
-        return (await session.exec(statement)).first() is not None
+    return result.first() is not None
 
 
 async def _generate_content(
@@ -138,5 +109,5 @@ async def _generate_content(
     return {"questions": [question.model_dump(mode="json") for question in questions]}
 
 
-def _match_draft(draft_input: DraftInput) -> ColumnElement[bool]:
-    return (col(NodeDraft.story_id) == draft_input.story_id) & (col(NodeDraft.input_hash) == draft_input.hash)
+def _build_key(draft_input: DraftInput) -> dict[str, object]:
+    return {"draft_story_id": draft_input.story_id, "draft_hash": draft_input.hash}

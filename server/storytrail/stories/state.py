@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -16,6 +17,17 @@ from storytrail.stories.access import get_owned_story
 from storytrail.stories.models import Story, StoryNode, StoryPracticeWord
 
 RECENT_PREMISE_COUNT = 5
+
+_SELECT_NODES = (
+    select(StoryNode).where(StoryNode.story_id == bindparam("story_id")).order_by(col(StoryNode.index))
+)
+_SELECT_STORY_WORDS = (
+    select(PracticeWord)
+    .join(StoryPracticeWord)
+    .where(StoryPracticeWord.story_id == bindparam("story_id"))
+    .order_by(PracticeWord.folded_word)
+    .execution_options(populate_existing=True)
+)
 
 
 @dataclass(frozen=True)
@@ -32,19 +44,11 @@ class StoryState:
 
 
 async def list_nodes(session: AsyncSession, story_id: UUID) -> Sequence[StoryNode]:
-    statement = select(StoryNode).where(StoryNode.story_id == story_id).order_by(col(StoryNode.index))
-    return (await session.exec(statement)).all()
+    return (await session.exec(_SELECT_NODES, params={"story_id": story_id})).all()
 
 
 async def list_story_words(session: AsyncSession, story_id: UUID) -> Sequence[PracticeWord]:
-    statement = (
-        select(PracticeWord)
-        .join(StoryPracticeWord)
-        .where(StoryPracticeWord.story_id == story_id)
-        .order_by(PracticeWord.folded_word)
-        .execution_options(populate_existing=True)
-    )
-    return (await session.exec(statement)).all()
+    return (await session.exec(_SELECT_STORY_WORDS, params={"story_id": story_id})).all()
 
 
 async def load_story_state(session: AsyncSession, profile: Profile, story: Story) -> StoryState:

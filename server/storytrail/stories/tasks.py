@@ -6,7 +6,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import structlog
-from sqlalchemy import delete, update
+from sqlalchemy import bindparam, delete, update
 from sqlmodel import col, select
 
 from storytrail.core.errors import ApiError
@@ -30,6 +30,14 @@ logger = structlog.get_logger()
 
 DRAFT_LIFETIME = timedelta(days=2)
 RETRY_DELAYS_SECONDS = (0, 15, 60, 300)
+
+_SELECT_ACTIVE_STORY = (
+    select(Profile, Story)
+    .join(Story)
+    .where(
+        Story.id == bindparam("story_id"), col(Story.completed_at).is_(None), col(Story.reported_at).is_(None)
+    )
+)
 
 
 async def enqueue_drafts(context: Context, story_id: UUID) -> None:
@@ -101,13 +109,8 @@ async def delete_expired_drafts(context: Context) -> None:
 
 async def _load_active_state(context: Context, story_id: UUID) -> StoryState | None:
     """Return None for a story that is deleted, completed or reported, or whose profile may not generate."""
-    statement = (
-        select(Profile, Story)
-        .join(Story)
-        .where(Story.id == story_id, col(Story.completed_at).is_(None), col(Story.reported_at).is_(None))
-    )
     async with context.database.read() as session:
-        row = (await session.exec(statement)).first()
+        row = (await session.exec(_SELECT_ACTIVE_STORY, params={"story_id": story_id})).first()
         if row is None:
             return None
         profile, story = row

@@ -104,7 +104,8 @@ async def test_page_is_one_query_that_the_index_orders(client, context, factory,
         await get_page(client, profile)
 
     _authentication, (statement, parameters) = statements
-    async with context.database.engine.begin() as connection:
+    async with context.database.begin() as session:
+        connection = await session.connection()
         # With so few rows, the planner would otherwise choose a sort even if it could avoid one.
         await connection.exec_driver_sql("SET LOCAL enable_sort = off")
         plan = "\n".join((await connection.exec_driver_sql(f"EXPLAIN {statement}", parameters)).scalars())
