@@ -14,10 +14,17 @@ _WORD_PART_SEPARATOR = re.compile(r"['-]")
 
 
 def select_rated_words(words: Iterable[str], ignored_words: Iterable[str] = ()) -> list[str]:
-    """Return the folded `words` that count toward frequency: no numbers and none of `ignored_words`."""
-    ignored_keys = {fold_text(word) for phrase in ignored_words for word in split_words(phrase)}
-    keys = fold_text(" ".join(words)).split()
-    return [key for key in keys if not key[0].isdigit() and not _is_ignored(key, ignored_keys)]
+    """Return the folded `words` that count toward frequency: no numbers and none of `ignored_words`.
+
+    A phrase is ignored only where it occurs whole, so `over the top` does not remove every `the`.
+    Possessives (`Mia's`) and elisions (`d'Anna`) also match.
+    """
+    text = fold_text(" ".join(words))
+    phrases = {fold_text(" ".join(split_words(phrase))) for phrase in ignored_words} - {""}
+    if phrases:
+        alternatives = "|".join(re.escape(phrase) for phrase in sorted(phrases, key=len, reverse=True))
+        text = re.sub(rf"(?<!\S)(?:\w+')?(?:{alternatives})(?:'s)?(?!\S)", "", text)
+    return [key for key in text.split() if not key[0].isdigit()]
 
 
 def calculate_mean_zipf(rated_words: Sequence[str], language: str) -> float:
@@ -39,10 +46,3 @@ def load_zipf_table(base_language: str) -> dict[str, float]:
 def _get_compound_zipf(word: str, table: dict[str, float]) -> float:
     """Rate an unlisted word such as `l'arbre` or `snow-white` as its rarest part."""
     return min(table.get(part, MIN_ZIPF) for part in _WORD_PART_SEPARATOR.split(word))
-
-
-def _is_ignored(key: str, ignored_keys: set[str]) -> bool:
-    """Also match possessives (`Mia's`) and elisions (`d'Anna`)."""
-    if key in ignored_keys:
-        return True
-    return "'" in key and (key.removesuffix("'s") in ignored_keys or key.partition("'")[2] in ignored_keys)

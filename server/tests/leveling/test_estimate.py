@@ -63,3 +63,9 @@ def test_calculate_words_per_sentence_inverts_the_estimate():
 def test_estimate_rejects_invalid_input(text, language, message):
     with pytest.raises(ValueError, match=message):
         estimate_lexile(text, language)
+
+
+def test_ignored_phrase_does_not_remove_its_words_elsewhere():
+    text = "The fox ran to the top of the hill. The sun came up over the sea."
+
+    assert estimate_lexile(text, "en-US", ["over the top"]) == estimate_lexile(text, "en-US")
