@@ -12,6 +12,8 @@ WORDING_PATTERN = re.compile(r"<([^|>]*)\|([^>]*)>")
 # The lead may start with a terminator, which replaces the default period and may close a quotation.
 BOUNDARY_PATTERN = re.compile(r" \[(?:(\s?[.!?](?:\s?»|[”“])?)? ?([^|\]]*)\|)?([^\]]*)\]")
 SENTENCE_START_PATTERN = re.compile(r"^([“„«¡¿\s]*)(\w)")
+# Moves "Mia ran and hid" ahead of other joins, since "Mia ran. Mia hid." reads worse.
+REDUNDANT_LEAD_DISCOUNT_WORDS = 4
 
 
 @dataclass(frozen=True, slots=True)
@@ -21,6 +23,8 @@ class Clause:
     split_text: str
     joined_text: str | None
     word_count: int
+    # True if joining removes the lead, which usually repeats the subject.
+    is_lead_redundant: bool = False
 
 
 def capitalize_sentence(text: str) -> str:
@@ -45,23 +49,25 @@ def parse_clauses(paragraphs: Sequence[str]) -> list[Clause]:
                     split_text=f"{terminator or '.'} {sentence_start}",
                     joined_text=f"{separator}{connector}{text}",
                     word_count=len(sentence_start.split()),
+                    is_lead_redundant=bool(lead) and lead.lower() not in connector.lower(),
                 )
             )
     return clauses
 
 
 def calculate_join_order(clauses: Sequence[Clause]) -> list[int]:
-    """Return the indexes of the joinable clauses, each next one forming the shortest possible sentence."""
+    """Return the indexes of the joinable clauses, those that form short sentences first."""
     start_indexes = list(range(len(clauses)))
     word_counts = [clause.word_count for clause in clauses]
+    discounts = [REDUNDANT_LEAD_DISCOUNT_WORDS * clause.is_lead_redundant for clause in clauses]
     join_order = []
     while candidates := [
-        (word_counts[position - 1] + word_counts[position], position)
+        (word_counts[position - 1] + word_counts[position] - discounts[clause_index], position)
         for position, clause_index in enumerate(start_indexes)
         if clauses[clause_index].joined_text is not None
     ]:
-        word_count, position = min(candidates)
-        word_counts[position - 1 : position + 1] = [word_count]
+        _, position = min(candidates)
+        word_counts[position - 1] += word_counts.pop(position)
         join_order.append(start_indexes.pop(position))
     return join_order
 

@@ -6,8 +6,12 @@ from dev.sample_generator.schemas import BranchParagraph, Scene, ValueParagraph
 from dev.sample_generator.story_path import StoryPath
 from storytrail.generation.types import NodeCandidate, NodeRequest, Premise
 
+MAX_RETRY_NAME_WORD_COUNT = 3
+
 
 def build_node(request: NodeRequest) -> NodeCandidate:
+    if request.feedback:
+        request = _simplify_request(request)
     renderer = TextRenderer(request)
     path = StoryPath(request, renderer)
     scene = path.scenes[request.node_index]
@@ -17,8 +21,7 @@ def build_node(request: NodeRequest) -> NodeCandidate:
         templates = list(path.plot.opening)
     else:
         templates = [path.get_consequence(path.scenes[request.node_index - 1])]
-    # Very long practice phrases can get a node rejected; they then move to the next node.
-    if request.required_words and request.feedback is None:
+    if request.required_words:
         templates.append(locale.practice_paragraphs[request.node_index])
     templates += _select_paragraphs(scene, path, request)
 
@@ -34,6 +37,13 @@ def build_node(request: NodeRequest) -> NodeCandidate:
         title=renderer.render_label(title) if request.is_opening else None,
         premise=premise if request.is_opening else None,
     )
+
+
+def _simplify_request(request: NodeRequest) -> NodeRequest:
+    """Remove the causes of a rejection: long practice phrases, and a name of many words at a low level."""
+    name_words = request.hero_name.split()
+    hero_name = name_words[0] if len(name_words) > MAX_RETRY_NAME_WORD_COUNT else request.hero_name
+    return request.model_copy(update={"required_words": (), "hero_name": hero_name})
 
 
 def _select_paragraphs(scene: Scene, path: StoryPath, request: NodeRequest) -> list[str]:

@@ -2,8 +2,8 @@
 
 from random import Random
 
-from dev.sample_generator.loading import load_locale
 from dev.sample_generator.rendering import TextRenderer
+from dev.sample_generator.schemas import InferenceQuestion, PathQuestion
 from dev.sample_generator.story_path import StoryPath
 from storytrail.generation.types import QuizQuestion, QuizRequest
 
@@ -16,27 +16,24 @@ def build_quiz(request: QuizRequest) -> list[QuizQuestion]:
     # The choices are part of the seed, so reading a story again can yield other questions.
     random = Random(f"{request.variation_seed}{[node.chosen_choice for node in request.earlier_nodes]}")
 
-    path_questions = [
-        QuizQuestion(
-            prompt=renderer.render_label(scene.question.prompt),
-            options=tuple(map(renderer.render_label, scene.question.options)),
-            correct_index=path.get_choice_index(scene.id),
-            explanation=renderer.render_label(
-                load_locale(request.language).path_explanation,
-                excerpt=next_node.text.partition("\n\n")[0],
-            ),
-        )
-        for scene, next_node in zip(path.scenes, request.earlier_nodes[1:], strict=False)
-        if scene.question
+    candidates = [
+        (scene.question, path.get_choice_index(scene.id)) for scene in path.scenes if scene.question
     ]
-    selected_indexes = sorted(random.sample(range(len(path_questions)), PATH_QUESTION_COUNT))
+    selected_indexes = sorted(random.sample(range(len(candidates)), PATH_QUESTION_COUNT))
+    questions = [
+        _render_question(question, choice_index, question.explanations[choice_index], renderer)
+        for question, choice_index in (candidates[index] for index in selected_indexes)
+    ]
     inference_question = random.choice(path.plot.inference_questions)
-    return [
-        *(path_questions[index] for index in selected_indexes),
-        QuizQuestion(
-            prompt=renderer.render_label(inference_question.prompt),
-            options=tuple(map(renderer.render_label, inference_question.options)),
-            correct_index=0,
-            explanation=renderer.render_label(inference_question.explanation),
-        ),
-    ]
+    return [*questions, _render_question(inference_question, 0, inference_question.explanation, renderer)]
+
+
+def _render_question(
+    question: PathQuestion | InferenceQuestion, correct_index: int, explanation: str, renderer: TextRenderer
+) -> QuizQuestion:
+    return QuizQuestion(
+        prompt=renderer.render_label(question.prompt),
+        options=tuple(renderer.render_label(option) for option in question.options),
+        correct_index=correct_index,
+        explanation=renderer.render_label(explanation),
+    )

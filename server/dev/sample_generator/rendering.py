@@ -45,9 +45,9 @@ class TextRenderer:
             load_variables(request.language, request.theme) | PRONOUN_VARIABLES[request.hero_pronoun]
         )
 
-    def render_label(self, template: str, **literals: str) -> str:
+    def render_label(self, template: str) -> str:
         """Render a title, choice or quiz string, which has no markup."""
-        return self._insert_literals(capitalize_sentence(self.expand_variables(template)), **literals)
+        return self._insert_literals(capitalize_sentence(self.expand_variables(template)))
 
     def render_paragraphs(
         self, templates: Sequence[str], ignored_words: Sequence[str], **literals: str

@@ -24,10 +24,11 @@ Paragraph = str | ValueParagraph | BranchParagraph
 
 
 class PathQuestion(FrozenModel):
-    """`options[i]` is correct if choice `i` was taken. The fourth option is never correct."""
+    """`options[i]` and `explanations[i]` apply if choice `i` was taken. `options[3]` is never correct."""
 
     prompt: str
     options: tuple[str, str, str, str]
+    explanations: tuple[str, str, str]
 
 
 class InferenceQuestion(FrozenModel):
@@ -65,6 +66,5 @@ class Locale(FrozenModel):
     word_separator: str
     # Indexed by `node_index`, so that no paragraph repeats within a story.
     practice_paragraphs: tuple[str, ...]
-    path_explanation: str
     glossary: dict[str, str]
     unknown_word_prompt: str

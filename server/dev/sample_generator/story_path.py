@@ -33,7 +33,7 @@ class StoryPath:
 
 
 def _select_scenes(plot: Plot, request: StoryRequest) -> list[Scene]:
-    """Return `length_nodes` scenes in plot order; `variation_seed` decides which optional ones are omitted."""
+    """Return `length_nodes` scenes in plot order; `variation_seed` selects the optional ones."""
     optional_ids = [scene.id for scene in plot.scenes if scene.is_optional]
     omitted_ids = Random(request.variation_seed).sample(optional_ids, len(plot.scenes) - request.length_nodes)
     return [scene for scene in plot.scenes if scene.id not in omitted_ids]

@@ -13,7 +13,6 @@ practice_paragraphs:
   - Sie wollen den Weg markieren [Aber|, aber] Pfeile sind langweilig [Also|, also] schreibt $hero $words [, und] $friend malt einen Strich [Der|, doch der] wird schief.
   - $friend sucht einen Zauberspruch [Also|, also] probiert $hero $words [, und] beide warten [Aber|, aber] nichts passiert [Trotzdem|, und trotzdem] geht es ihnen besser.
   - Das war ein großer Tag [, und] keiner will ihn vergessen [Also|, also] holt $hero einen Stift [$hero|und] schreibt $words [Das|, denn das] ist ein guter Anfang.
-path_explanation: "So steht es in der Geschichte: $excerpt"
 unknown_word_prompt: Dieses Wort steht noch nicht in meinem kleinen Wörterbuch. Sag es laut. Was könnte es bedeuten? Frag einen Erwachsenen!
 glossary:
   abenteuer: Eine Reise, auf der spannende Dinge passieren.

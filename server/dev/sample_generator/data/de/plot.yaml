@@ -15,11 +15,11 @@ scenes:
   - id: start
     sprite: $friend_sprite
     paragraphs:
-      - Die Birne sagt „$sound“ [Da|, und da] ändert $friend seine Meinung [Dann|, und dann] sehen sie einen Zettel [Darauf steht etwas. „Ich|, auf dem steht „Ich] schlüpfe heute Abend [, und] mein Zuhause ist $nest.“
+      - Die Birne sagt „$sound“ [Da|, und da] ändert $friend seine Meinung [Dann|, und dann] sehen sie einen Zettel [„Ich|mit den Worten „Ich] schlüpfe heute Abend [, und] mein Zuhause ist $nest.“
       - value: curiosity
         text: $hero will mehr wissen [$hero|und] stellt dem Ei <viele|unzählige> Fragen [Dann|, dann] horcht $hero daran [, und] innen klopft etwas [Das|, und das] ist ein <kleines|winziges> Herz.
-      - Der Weg ist weit [, und] das Ei schafft ihn nicht allein [, denn] Eier lesen keine Karten [Also|, also] wird $hero es tragen [, und] $friend macht sich zum <Chef|Leiter der Expedition>.
-      - Aber das Ei ist glatt [Es|und] fällt fast herunter [Es braucht also|, also braucht es] einen guten Platz [, und] $friend leert seine Tasche [Darin|, denn darin] sind drei <gute|halbwegs brauchbare> Dinge.
+      - Der Weg ist weit [, und] das Ei schafft ihn nicht allein [, denn] Eier lesen keine Karten [Also|, also] wird $hero es nach Hause tragen [, und] $friend macht sich zum <Chef|Leiter der Expedition>.
+      - Aber das Ei ist glatt [Es|und] fällt fast herunter [Es braucht also|, also braucht es] einen guten Platz [, und] $friend leert seine Tasche [Darin|, denn darin] sind zum Glück drei <gute|halbwegs brauchbare> Dinge.
     choices:
       Das Ei in einer Mütze tragen: $hero legt das Ei in die Mütze [, und] das Ei seufzt <froh|zufrieden> [, denn] die Wolle ist weich [Dann|, und dann] geht es los [Nur|, nur] $friend friert jetzt am Kopf.
       Das Ei in einem Topf tragen: $hero legt das Ei in den Topf [, und] das Ei zittert <etwas|besorgt> [Aber|, aber] keiner will es kochen [Dann|, dann] geht es los [, und] $friend versteckt schnell das Salz.
@@ -27,12 +27,16 @@ scenes:
     question:
       prompt: Worin trägt $hero das Ei?
       options: [In einer Mütze, In einem Topf, In einer Socke, In einem Korb]
+      explanations:
+        - $hero nimmt die Mütze, und das Ei mag die Wolle.
+        - $hero nimmt den Topf, und $friend versteckt das Salz.
+        - $hero nimmt die Socke, die nach Käse riecht.
   - id: racer
     sprite: $racer_sprite
     is_optional: true
     paragraphs:
       - $scenery [Da|, doch da] kommt ein $racer [Er ist schneller als alle|, der schneller ist als alle] [, und] er bremst <sehr laut|mit lautem Quietschen> [$friend dreht sich dreimal|, sodass $friend sich dreimal dreht].
-      - „Ich nehme euch mit“, sagt der $racer [„Aber|, „aber] ich habe ein Problem [, denn] ich kann nicht langsam [Das|, das] habe ich nie gelernt [, und] mein letzter Gast ist noch grün.“
+      - „Ich nehme euch mit“, sagt der $racer [„Aber|, „aber] ich habe ein Problem [, denn] ich kann nur schnell [Mehr|, mehr] habe ich nie gelernt [, und] mein letzter Gast ist noch grün.“
       - $friend findet das <gut|ausgezeichnet> [Er ist schon müde|, weil er schon müde ist] [Aber|, aber] $hero schaut auf das Ei [, denn] der Weg hat viele Kurven [, und] keiner will mit Rührei ankommen.
       - Der $racer will <los|unbedingt starten> [Er|und] zählt schon bis drei [, und] das Ei sagt leise „$sound“ [Also|, also] muss eine Idee her [Und das|, und das] muss sehr schnell gehen.
     choices:
@@ -56,10 +60,10 @@ scenes:
     paragraphs:
       - Sie kommen an ein <Tor|mächtiges Tor> [Dort|, und dort] wacht ein $guard [Er hat eine lange Liste|, der eine lange Liste hat] [, und] er <schaut sie streng an|mustert sie misstrauisch von oben bis unten> [Dann|, dann] zeigt er auf das Ei.
       - value: honesty
-        text: $friend nennt es einen Ball [Aber|, aber] $hero will nicht lügen [$hero|und] erzählt die ganze Wahrheit [Da|, und da] sagt der $guard Danke [, denn] das erlebt er <selten|ausgesprochen selten>.
+        text: $friend nennt es einen Ball [Aber|, aber] $hero will nicht lügen [$hero|und] erzählt die ganze Wahrheit [Da|, und da] bedankt sich der $guard [, denn] das erlebt er <selten|ausgesprochen selten>.
       - „Halt“, <sagt|brummt> der $guard [„Hier|, „hier] braucht jeder einen Namen [, denn] ich schreibe alle auf [, und] Regel ist Regel [Gestern|, und gestern] kam eine Fliege [Sie wartet immer noch|, die immer noch wartet].“
       - Das Ei sagt „$sound“ [Aber|, aber] das ist kein Name [Also|, also] schlägt $friend „$friend Zwei“ vor [Da|, doch da] dreht das Ei sich <weg|beleidigt weg> [Das heißt wohl Nein|, was wohl Nein heißt].
-      - Der $guard schaut auf die Uhr [, denn] das Tor schließt bald [, und] die Fliege seufzt <leise|gelangweilt auf ihrem winzigen Stuhl> [Aber|, aber] $hero denkt gut nach [, denn] ein Name bleibt für immer.
+      - Der $guard schaut auf die Uhr [, denn] er hat Hunger [, und] das Tor schließt bald [, und] die Fliege seufzt <leise|gelangweilt auf ihrem winzigen Stuhl> [Aber|, aber] $hero denkt gut nach [, denn] ein Name bleibt für immer.
     choices:
       Das Ei Krümel nennen: $hero nennt das Ei Krümel [, und] es wird ganz rosa [Also|, also] schreibt der $guard das <auf|sorgfältig auf> [Dann|, dann] öffnet er das Tor [, und] die Fliege huscht mit durch.
       Das Ei Kapitän nennen: $hero nennt das Ei Kapitän [, und] es steht ganz gerade [Da|, und da] grüßt der $guard <höflich|ehrfürchtig> [Dann|, dann] öffnet er das Tor [, und] die Fliege huscht mit durch.
@@ -67,6 +71,10 @@ scenes:
     question:
       prompt: Welchen Namen bekommt das Ei?
       options: [Krümel, Kapitän, Donner, Birne]
+      explanations:
+        - Beim Namen Krümel wird das Ei ganz rosa.
+        - Beim Namen Kapitän steht das Ei ganz gerade.
+        - Beim Namen Donner macht das Ei viel Lärm.
   - id: object
     sprite: $object_sprite
     is_optional: true
@@ -84,9 +92,9 @@ scenes:
     is_optional: true
     paragraphs:
       - Bald hören sie ein Grollen [Aber|, aber] es ist kein Gewitter [Es ist|, sondern] ein $sleeper [Er schläft mitten im Weg|, der mitten im Weg schläft] [, und] er schnarcht <laut|gewaltig> [Alles wackelt|, sodass alles wackelt].
-      - Das Ei hüpft davon hoch [Es|und] fliegt durch die Luft [Dann|, dann] landet es auf ihm [Dort|, und dort] geht es auf und ab [, und] es ruft <froh|begeistert> „$sound“.
+      - Das Ei hüpft in die Höhe [Es|und] fliegt durch die Luft [Dann|, dann] landet es auf ihm [Dort|, und dort] geht es auf und ab [, und] es ruft <froh|begeistert> „$sound“.
       - „Weck ihn nicht“, <sagt|flüstert> $friend [„Sonst|, „sonst] springt er auf [, und] das Ei fliegt weg [Also|, also] müssen wir leise sein [, und] darin bin ich <der Beste|ungeschlagener Weltmeister>.“
-      - Dann tritt $friend auf eine Hupe [, und] beide halten die Luft an [Aber|, aber] der $sleeper schläft weiter [Er|und] bestellt im Traum $snack [, und] das Ei rollt zum Rand.
+      - Dann tritt $friend auf eine Hupe [, und] beide halten die Luft an [Aber|, aber] der $sleeper schläft einfach weiter [Er|und] bestellt im Traum $snack [, und] das Ei rollt zum Rand.
     choices:
       Auf Zehenspitzen hinaufklettern: $hero klettert <leise|vorsichtig> hinauf [, und] man hört keinen Schritt [So|, und so] ist das Ei bald gerettet [Dann|, dann] geht es drüben hinunter [, und] der $sleeper träumt von Ameisen.
       Unten mit offenen Armen warten: $hero macht die Arme auf [$hero|und] wartet auf ein Schnarchen [Da|, und da] kommt ein <ganz großes|ungeheures> [, und] das Ei fliegt hoch [Aber|, aber] es landet genau richtig.
@@ -95,13 +103,13 @@ scenes:
     sprite: $collector_sprite
     paragraphs:
       - Sie essen gerade $snack [Da|, da] kommt ein $collector [Er sammelt runde Dinge|, der runde Dinge sammelt] [, und] er nimmt das Ei einfach mit [Also|, also] <rennen|verfolgen> sie <ihm nach|ihn bis zu seinem Haus>.
-      - Bei ihm liegen tausend Kugeln [, und] alle sehen <gleich|zum Verwechseln ähnlich> aus [, denn] er malt sie <weiß|jeden Morgen schneeweiß> an [Da|, und da] umarmt $friend eine Zwiebel [Er|und] nennt sie <„mein Kleines“|zärtlich „mein Kleines“>.
+      - Bei ihm zu Hause liegen tausend Kugeln [, und] alle sehen <gleich|zum Verwechseln ähnlich> aus [, denn] er malt sie <weiß|jeden Morgen schneeweiß> an [Da|, und da] umarmt $friend eine Zwiebel [Er|und] nennt sie <„mein Kleines“|zärtlich „mein Kleines“>.
       - value: perseverance
         text: $hero prüft eine Kugel [Aber|, aber] es ist die falsche [Die nächste ist es|, und die nächste ist es] auch [Doch|, doch] $hero gibt nicht auf [$hero|und] prüft <noch|geduldig noch> hundert.
       - „Tut mir leid“, <sagt|stammelt> der $collector [„Ich|, „ich] bin <so oft allein|seit Jahren schrecklich einsam> [, und] Kugeln gehen nie weg [Sie|, sie] rollen nur manchmal [, und] jetzt finde ich es nicht mehr.“
       - value: kindness
         text: Er sieht <sehr traurig|ausgesprochen kläglich> aus [Also|, also] schimpft $hero nicht [$hero teilt|, sondern teilt] das letzte Brot [$hero|und] lädt ihn für morgen ein [Da|, und da] strahlt er<| übers ganze Gesicht>.
-      - Draußen wird es spät [, und] das Ei hat wenig Zeit [Also|, also] bittet $hero um Ruhe [$hero|und] <sieht auf|betrachtet> den weißen Berg [, und] $friend <weint|schluchzt herzzerreißend> wegen der Zwiebel.
+      - Draußen wird es spät [, und] das Ei hat nur noch wenig Zeit [Also|, also] bittet $hero um Ruhe [$hero|und] <sieht auf|betrachtet> den weißen Berg [, und] $friend <weint|schluchzt herzzerreißend> wegen der Zwiebel.
     choices:
       Das Ei beim Namen rufen: $hero ruft das Ei beim Namen [, und] jemand antwortet „$sound“ [Das|, und das] kommt aus einem Stiefel [, denn] da steckt das Ei [Also|, also] holen sie es heraus [Sie|und] ziehen weiter.
       Alle Kugeln kitzeln: $hero kitzelt alle Kugeln [, und] fast alle bleiben ernst [Aber|, aber] in der Badewanne lacht eine [Das|, und das] ist das Ei [Also|, also] trocknen sie es ab [Sie|und] ziehen weiter.
@@ -109,6 +117,10 @@ scenes:
     question:
       prompt: Wo steckt das Ei zwischen all den Kugeln?
       options: [In einem Stiefel, In der Badewanne, Im Bett, Im Ofen]
+      explanations:
+        - $hero ruft, und die Antwort kommt aus einem Stiefel.
+        - $hero kitzelt die Kugeln, und das Ei lacht in der Badewanne.
+        - Die einzige warme Kugel liegt im Bett.
   - id: legs
     sprite: $friend_sprite
     is_optional: true
@@ -137,10 +149,10 @@ scenes:
     sprite: $friend_sprite
     is_optional: true
     paragraphs:
-      - Sie sind fast da [Aber|, aber] $friend wird <immer|mit jedem Schritt> langsamer [Erst|, und erst] bindet er seine Schuhe [Dabei hat er gar keine|, obwohl er gar keine hat] [Dann|, dann] setzt er sich <hin|seufzend auf den Boden>.
+      - Sie sind schon fast am Ziel [Aber|, aber] $friend wird <immer|mit jedem Schritt> langsamer [Erst|, und erst] bindet er seine Schuhe [Dabei hat er gar keine|, obwohl er gar keine hat] [Dann|, dann] setzt er sich <hin|seufzend auf den Boden>.
       - „Ich muss etwas sagen“, <meint|murmelt> er [„Ich|, „denn ich] weiß nichts über Eier [Das|, das] hier ist mein erstes [, und] ich habe es so lieb [Darum|, darum] will ich nicht Tschüss sagen.“
       - Den Anfang wusste $hero schon [Aber|, aber] der Rest ist <neu|eine echte Überraschung> [, und] das Ei hat <zugehört|offenbar jedes Wort verstanden> [Es|, denn es] rollt zu $friend [Es|und] <lehnt|kuschelt> sich an ihn.
-      - Eine Träne <fällt herunter|kullert langsam zu Boden> [Aber|, aber] das liegt <wohl|angeblich nur> am Staub [, und] bald wird es dunkel [Sie können also nicht bleiben|, sodass sie nicht bleiben können] [, und] $hero <will ihn trösten|sucht fieberhaft nach einem Trost>.
+      - Eine Träne <fällt herunter|kullert langsam zu Boden> [Aber|, aber] das liegt <wohl nur|angeblich nur> am Staub [, und] bald wird es dunkel [Sie können also nicht bleiben|, sodass sie nicht bleiben können] [, und] $hero <will ihn trösten|überlegt fieberhaft, was ihn trösten könnte>.
     choices:
       $friend zum Onkel machen: $hero macht ihn zum Onkel [, und] ein Onkel kommt oft zu Besuch [Er|und] erzählt schlechte Witze [Da|, und da] springt $friend <auf|begeistert auf> [, denn] das kann er wirklich gut.
       $friend das Ei tragen lassen: $hero gibt ihm das Ei [, und] $friend trägt es stolz [Er|und] gibt ihm viele Tipps [Sie sind alle falsch|, die leider alle falsch sind] [Aber|, aber] das Ei hört gern zu.
@@ -154,10 +166,10 @@ scenes:
         text: Seine Stimme lässt alles beben [, und] $friend versteckt sich [, und] auch $hero hat Angst [Aber $hero geht|, geht aber] einen Schritt vor [, denn] das Ei braucht seinen Papa.
       - after: start
         variants:
-          - Der Papa pustet <stark|mit aller Kraft> [, und] das Ei fliegt hoch [Aber|, aber] es steckt in der Mütze [Die|, und die] wird zum Fallschirm [So|, und so] landet es ganz weich.
-          - Der Papa pustet <stark|mit aller Kraft> [, und] überall fliegen Steine [Aber|, aber] das Ei liegt im Topf [Also|, also] macht $hero den Deckel zu [, und] es macht nur pling.
+          - Der Papa pustet mit aller Kraft [, und] das Ei fliegt hoch [Aber|, aber] es steckt in der Mütze [Die|, und die] wird zum Fallschirm [So|, und so] landet es ganz weich.
+          - Der Papa pustet mit aller Kraft [, und] überall fliegen Steine [Aber|, aber] das Ei liegt im Topf [Also|, also] macht $hero den Deckel zu [, und] es macht nur pling.
           - Der Papa holt tief Luft [Aber|, aber] da riecht er die Socke [, und] ihm wird ganz <komisch|schwindelig> [Er|, und er] kann nicht mehr rufen [Also|, also] geht $hero näher heran.
-      - Da macht das Ei knack [, und] es hat einen <langen|langen, gezackten> Riss [, denn] das Baby will heraus [Aber|, aber] Papa sieht nur die Melone [Also|, also] muss $hero jetzt handeln.
+      - Da macht das Ei knack [, und] es hat einen <langen|langen, gezackten> Riss [, denn] das Baby will heraus [Aber|, aber] Papa sieht nur die Melone [Also|, also] muss $hero jetzt etwas tun.
     choices:
       Dem Papa die Brille putzen: $hero putzt ihm die Brille [, und] er sieht die Melone [Dann|, dann] sieht er das Ei [Er|und] wird rot wie eine Tomate [, und] endlich umarmt er sein echtes Ei.
       Das Ei nach ihm rufen lassen: $hero hält das Ei hoch [, und] es ruft laut „$sound“ [Da|, und da] wird der Papa still [, denn] diese Stimme kennt er [, und] er umarmt es <fest|unter Tränen>.
@@ -165,12 +177,16 @@ scenes:
     question:
       prompt: Wie bekommt der Papa sein Ei zurück?
       options: [Er sieht es durch die saubere Brille, Er erkennt die Stimme, Es wird heimlich getauscht, Es kommt mit der Post]
+      explanations:
+        - $hero putzt die Brille, und er sieht endlich die Melone.
+        - Das Ei ruft, und der Papa kennt diese Stimme.
+        - $friend lenkt den Papa ab, und so klappt der Tausch.
   - id: ending
     sprite: $parent_sprite
     paragraphs:
       - value: teamwork
         text: Die Schale ist sehr hart [Also|, also] bildet $hero ein Team [, und] der Papa hält fest [, und] $friend klopft <leise|behutsam> [So|, und so] schaffen sie es zusammen.
-      - Endlich geht das Ei auf [, und] heraus kommt ein $baby [Es|, und es] $baby_action [Es|und] schaut alle <an|staunend an> [Dann|, dann] sagt es „$sound“ [, und] $friend fällt vor Freude um.
+      - Endlich geht das Ei auf [, und] heraus kommt ein kleines $baby [Es|, und es] $baby_action [Es|und] schaut alle <an|staunend an> [Dann|, dann] sagt es „$sound“ [, und] $friend fällt vor Freude um.
       - after: guard
         variants:
           - Der Papa mag den Namen Krümel [, denn] das Baby ist <klein|winzig> [, und] es will mit allen kuscheln [Es drückt sogar einen|, sogar mit einem] Stein [Es lernt ja noch|, weil es ja noch lernt].
@@ -178,10 +194,10 @@ scenes:
           - Der Papa mag den Namen Donner [, denn] das Baby hat Schluckauf [, und] man hört es sehr weit [Alle schauen nach oben|, sodass alle nach oben schauen] [, und] manche holen einen Schirm.
       - after: nest
         variants:
-          - Jetzt sieht der Papa alles [Er|und] findet die Welt <schön|erstaunlich schön> [Also|, also] gibt er ein Fest [, und] zum Nachtisch gibt es Melone [Aber|, aber] er nimmt lieber nichts.
-          - Seitdem singen die beiden zusammen [, und] ihr Lied ist <bekannt|weltberühmt> [, denn] es ist ganz leicht [Es|und] geht nur „$sound“ [, und] $hero sitzt immer ganz vorn.
-          - Der Papa merkt nie etwas [Aber|, aber] die Melone fehlt ihm [Also|, also] bringt $hero sie zurück [Nun|, und nun] hat das Baby eine Schwester [Sie ist grün und still|, die grün und sehr still ist].
-      - $hero geht mit $friend heim [, und] beide gähnen <laut|herzhaft> [Da|, doch da] fällt etwas von oben [Es|und] hüpft dreimal [, und] $friend schaut genau hin [Diesmal|, und diesmal] ist es eine Birne.
+          - Jetzt sieht der Papa alles [Er|und] findet die Welt <schön|erstaunlich schön> [Also|, also] gibt er ein großes Fest [, und] zum Nachtisch gibt es Melone [Aber|, aber] er nimmt lieber nichts.
+          - Seitdem singen die beiden zusammen [, und] ihr Lied ist <bekannt|weltberühmt> [, denn] es ist ganz leicht [Es|und] geht nur „$sound“ [, und] $hero sitzt immer in der ersten Reihe.
+          - Der Papa merkt davon nie etwas [Aber|, aber] die Melone fehlt ihm [Also|, also] bringt $hero sie zurück [Nun|, und nun] hat das Baby eine Schwester [Sie ist grün und still|, die grün und sehr still ist].
+      - $hero geht mit $friend nach Hause [, und] beide gähnen <laut|herzhaft> [Da|, doch da] fällt etwas von oben [Es|und] hüpft dreimal [, und] $friend schaut genau hin [Diesmal|, und diesmal] ist es eine Birne.
 inference_questions:
   - prompt: Warum sitzt der Papa auf einer Melone?
     options: [Er sieht schlecht und hält sie für sein Ei, Er will sie am Abend essen, Sie ist ein Geschenk von $friend, Er hat keinen Stuhl]

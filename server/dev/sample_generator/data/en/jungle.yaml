@@ -27,6 +27,10 @@ scenes:
     question:
       prompt: What did $hero take from the tent?
       options: [A banana, An umbrella, A mirror, A map]
+      explanations:
+        - $hero took a banana. Mango called it a bandana!
+        - $hero took an umbrella, and it kept off the falling nuts.
+        - $hero took a mirror, and Mango kept peeking at it.
   - id: monkeys
     sprite: monkey
     is_optional: true
@@ -45,11 +49,11 @@ scenes:
     paragraphs:
       - Next came a deep <gap|ravine> [It|that] had a green bridge [, so] $hero stepped on it [, and] the bridge said ouch [It|, because it] was really a snake [She|who] was <having|enjoying> a nap.
       - “The real bridge fell down,” she <said|hissed> [“It|, “because it] got shaken by a hiccup [, and] I do not mind helping [But|, but] I am very ticklish [, so] please do not use feet.”
-      - Mango flew over first [He|and] said it was a piece of snake [That|, which] did not go down well [, although] he had meant cake [, so] he <said sorry|apologized> twice.
+      - Mango flew over first [He|and] said it was a piece of snake [That|, which] did not go down well [He|, although he] had meant cake [, so] he <said sorry|apologized> twice.
       - $hero looked over the edge [, where] a river ran far below [It|and] looked as thin as string [, while] the snake held on to a tree [She|and] tried to think <sad|serious> thoughts.
     choices:
-      Slide across on your tummy: $hero lay down flat [$they|and] <slid|slithered> along her back [, and] the snake said it was well done [, because] that is how snakes go [, so] she waved them off with her tail.
-      Ask her to be a swing: $hero held her tail [, and] she swung $them out [, until] $they could see the whole jungle [Then|before] $they <landed|crash-landed> in a bush [, and] Mango gave it ten points.
+      Slide across on your tummy: $hero lay down flat [$they|and] <slid|slithered> along the snake [She|, who] said it was well done [, because] that is how snakes go [, so] she waved them off with her tail.
+      Ask her to be a swing: $hero held her tail [, and] the snake swung out [Soon|, until] $hero could see the whole jungle [Then|before] $they <landed|crash-landed> in a bush [, and] Mango gave it ten points.
       Run across before she laughs: $hero ran very fast [, and] the snake held her breath [But|, but] a giggle got out [It|and] rolled along her back [, so] it <threw|catapulted> $hero to the far side.
   - id: river
     sprite: crocodile
@@ -67,6 +71,10 @@ scenes:
     question:
       prompt: What did the crocodile get for lunch?
       options: [A lily, A boot, A coconut, A fish]
+      explanations:
+        - $hero hopped over the lily pads. The crocodile only got a lily.
+        - $hero swung on a vine. The crocodile only got a boot.
+        - The hiccup shook a coconut into his open jaws.
   - id: flamingos
     sprite: flamingo
     is_optional: true
@@ -83,9 +91,9 @@ scenes:
     sprite: mushroom
     is_optional: true
     paragraphs:
-      - The path grew <dim|shadowy> [, and] mushrooms were all around [They|, which] were as tall as doors [They|and] had white spots [, and] $hero leaned on one [It|, which] said boing.
-      - Then came a cliff [It|that] was too <steep|sheer> to climb [, and] Mango tried to lift $hero [He|and] flapped hard [But|, but] he only lifted a sleeve.
-      - A beetle sat close by [She|who] <looked after|managed> the mushrooms [.|, and she explained,] “The small one is gentle [, and] the big one is wild [But|, but] the blue one is new.”
+      - The path grew <dim|shadowy> [, and] mushrooms were all around [They|, and they] were as tall as doors [They|and] had white spots [, and] $hero leaned on one [It|, which] said boing.
+      - Then came a cliff [It|that] was too <steep|sheer> to climb [, and] Mango tried to lift $hero [He|and] flapped <hard|with all his feathery might> [But|, but] he only lifted a sleeve.
+      - A beetle sat close by [She|and] <looked after|managed> the mushrooms [.|, and she explained,] “The small one is gentle [, and] the big one is wild [But|, but] the blue one is new.”
       - She handed $hero a helmet [It|that] was made from a nut [It|and] fit on one thumb [Then|, and then] she stood well back [She|and] <shut|covered> her eyes.
     choices:
       Bounce on the small mushroom: $hero chose the small one [$they|and] went up a bit [Then|and then] $they went up a bit more [, so] it took fifty bounces [, and] Mango counted them all <wrong|incorrectly>.
@@ -101,7 +109,7 @@ scenes:
       - $hero stood very still [, while] the fog <dripped|dripped steadily> [, and] moss grew on the bent tree [, and] far off came a hiccup [, so] there were a few clues after all.
     choices:
       Show it the moss on the tree: $hero showed it the moss [It|, which] grew on the shady side [, and] the compass gave a shout [It|, because it] all came back now [, so] it <led|steered> them out of the fog.
-      Walk away from the hiccups: $hero listened for Tembo [$they|and] kept the sound behind $them [, until] the fog grew thin [, and] there was the hill [, so] the compass said it had <known|suspected it> all along.
+      Walk away from the hiccups: $hero listened for Tembo [$they|and] kept the sound behind $them [Soon|, until] the fog grew thin [, and] there was the hill [, so] the compass said it had <known|suspected it> all along.
       Send Mango above the fog: $hero sent Mango up high [, where] he saw the hill [, and] he called out, “Go left [!”|,” so] $hero went right [, and] they were out in <no time|a moment>.
   - id: leopard
     sprite: leopard
@@ -109,7 +117,7 @@ scenes:
       - By the hill lay a leopard [She|, who] was in a <bad|ferocious> mood [, because] her spots had come off [The hiccups had shaken them|, shaken] loose [, and] they lay all over the path.
       - “Do not look at me,” she <said|growled> [“I|, “because I] look like a plain cat [, and] a mouse just laughed [, so] no one goes up this hill [First I want|until I get] my spots back.”
       - value: honesty
-        text: She counted them [, and] one was missing [Then|, and then] $hero saw it [It|, for it] was stuck to $their heel [, so] $they owned up <at once|immediately> [, and] the leopard gave a nod.
+        text: She counted them [, and] one was missing [Then|, and then] $hero saw it [It|, for it] was stuck to $their heel [, so] $hero owned up <at once|immediately> [, and] the leopard gave a nod.
       - value: perseverance
         text: $hero pressed a spot on [But|, but] it slid off [, so] $they tried again [$they|and] tried ten more times [, for] $they would not give up.
       - Mango said, “Do not be a lemon [.”|,” and] no one knew why [, so] the leopard showed her claws [They|, which] were still <on|firmly attached> [, and] he shut his beak.
@@ -117,10 +125,14 @@ scenes:
     choices:
       Stick the spots on with honey: $hero asked the bees for honey [$they|and] stuck on every spot [, so] the leopard looked <fine|splendid> again [She|and] smelled like breakfast [, and] she purred as they went by.
       Paint on stripes with mud: $hero dipped a stick in mud [$they|and] painted long black stripes [, and] the leopard <loved|adored> them [She|, for she] had always wanted to be a tiger [, so] she let them by.
-      Give her flowers instead of spots: $hero picked lots of flowers [$they|and] tucked them in her fur [, until] she looked like a garden [, and] the mouse <clapped|applauded> [, so] she let them by.
+      Give her flowers instead of spots: $hero picked lots of flowers [$they|and] tucked them in her fur [Soon|, until] the leopard was a garden [, and] the mouse <clapped|applauded> [, so] she let them by.
     question:
       prompt: What did the leopard wear after $hero helped her?
       options: [Sticky spots, Mud stripes, Flowers, Feathers]
+      explanations:
+        - $hero stuck every spot back on with honey.
+        - $hero painted stripes with mud, so she looked like a tiger.
+        - $hero tucked flowers in her fur.
   - id: map
     sprite: world-map
     is_optional: true
@@ -138,19 +150,19 @@ scenes:
     is_optional: true
     paragraphs:
       - The last slope was <yellow|bright yellow> [It|, because it] was covered in banana skins [, and] someone big had dropped them [, so] $hero took one step up [$they|and] slid three steps back.
-      - Mango came to show $them how [He|and] landed on a skin [, so] he shot between $their legs [He|and] went around a tree [Then he|before he] came back <backward|traveling backward>.
-      - A sound came from the top [It|that] was high and thin [It|and] went on and on [, and] a deep voice sang over it [But|, but] the voice was <worn out|hoarse and weary>.
+      - Mango came to show $them how [He|and] landed on a skin [, so] he shot between $their legs [He|and] went around a tree [Then he|before he] <came home|returned, traveling> backward.
+      - A sound came from the top [It|, and it] was high and thin [It|and] went on and on [, and] a deep voice sang over it [But|, but] the voice was <worn out|hoarse and weary>.
       - They were so close now [, and] the sky was turning pink [, so] $hero sat in the mush [$they|and] <looked at|studied> the slope [, while] Mango wiped banana off his knees.
     choices:
       Tie prickly seeds to your feet: $hero found some prickly seeds [$they|and] tied them to $their feet [, where] they <held|gripped> like claws [, so] up $they went [, and] Mango rode on top.
-      Clear a path, skin by skin: $hero picked up a skin [Then|and then] $they picked up more [, while] Mango made a pile [, until] there was a <clean|spotless> path [, and] they walked right up.
+      Clear a path, skin by skin: $hero picked up a skin [Then|and then] $they picked up more [, while] Mango made a pile [Soon|, until] there was a <clean|spotless> path [, and] they walked right up.
       Try going down instead: $hero tried to go down [, and] $their feet slid the wrong way [That|, which] was up [, so] $they kept on trying [$they|and] <got to|arrived at> the top backward.
   - id: gorilla
     sprite: gorilla
     paragraphs:
       - On top grew one small bush [It|that] had one <blue|silvery> berry [But|, but] a gorilla had got there first [, and] she held a baby [He|who] was <crying|howling> like a siren.
       - value: courage
-        text: She stood up tall [She|and] beat her chest [, and] $hero wanted to run [But|, but] Tembo needed help [, so] $they stayed put [$they|and] said a <small|shaky> hello.
+        text: She stood up tall [She|and] beat her chest [, and] $hero wanted to run [But|, but] Tembo needed help [, so] $hero stayed put [$they|and] said a <small|shaky> hello.
       - after: camp
         variants:
           - No one could hear a thing [, so] $hero peeled the banana [$they|and] gave it to the baby [He|, who] could not chew and cry [, and] for a bit it was <quiet|wonderfully quiet>.
@@ -165,6 +177,10 @@ scenes:
     question:
       prompt: Who got the hush berry?
       options: [Only Tembo, Both Tembo and the baby, Only the baby, Only Mango]
+      explanations:
+        - The gorilla took the berry to Tembo, and he ate it.
+        - $hero cut the berry in two, so each got half.
+        - $hero let the gorilla keep it. A song cured Tembo.
   - id: ending
     sprite: parrot
     paragraphs:
@@ -174,7 +190,7 @@ scenes:
           - Tembo <ate|swallowed> his half [, and] they all waited [Then|until] there came a tiny hic [It|that] would not wake a flea [, and] he has it to this day [He|and] uses it to blow bubbles.
           - Mango sang it for Tembo [It|, and it] went, “Twinkle, twinkle, little cheese [.”|,” and] Tembo laughed until he cried [Then|, and then] he stopped [, and] the hiccups were gone [, so] he had not needed a berry at all.
       - value: teamwork
-        text: The dam still had a crack [, so] $hero gave out jobs [, and] Tembo brought logs [, while] the frogs packed mud [, until] they had <fixed|repaired> it together.
+        text: The dam still had a crack [, so] $hero gave out jobs [, and] Tembo brought logs [, while] the frogs packed mud [Soon|, until] they had <fixed|repaired> it together.
       - That night there was a <party|celebration> [, and] the nuts stayed on the trees [, while] the frogs stayed on the logs [, and] the leopard came late [She wanted them all to see|to show off] her new look.
       - after: river
         variants:

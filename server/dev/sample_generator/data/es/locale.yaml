@@ -13,7 +13,6 @@ practice_paragraphs:
   - Quieren marcar el camino [Pero|, pero] las flechas son aburridas [, así que] $hero escribe $words [, mientras] $friend añade una raya [La raya|que] le sale torcida.
   - $friend busca palabras mágicas [, así que] $hero prueba con $words [, y] esperan un momento [, aunque] no pasa nada de nada [Pero|, pero] se sienten mucho mejor.
   - Ha sido un gran día [, y] nadie quiere olvidarlo [, así que] $hero busca un lápiz [Luego|y] escribe $words [Es|, que es] un buen comienzo.
-path_explanation: "Esto es lo que pasa: $excerpt"
 unknown_word_prompt: Esta palabra aún no está en mi pequeño diccionario. Dila en voz alta. ¿Qué crees que significa? ¡Pregunta a una persona mayor!
 glossary:
   amable: Que trata bien a los demás.

@@ -13,7 +13,6 @@ practice_paragraphs:
   - Ils veulent marquer le chemin [Mais|, mais] les flèches les ennuient [Alors|, alors] $hero écrit $words [, et] $friend ajoute un trait [Il|qui] n’est pas très droit.
   - $friend cherche une formule magique [Alors|, alors] $hero essaie $words [, et] ils attendent un moment [Mais|, mais] rien ne se passe [Pourtant|, et pourtant] ils se sentent mieux.
   - C’est une grande journée [, et] personne ne veut l’oublier [Alors|, alors] $hero prend un crayon [$hero écrit|pour écrire] $words [C’est|, ce qui est] un bon début.
-path_explanation: "Voici ce qui se passe : $excerpt"
 unknown_word_prompt: Ce mot n’est pas encore dans mon petit dictionnaire. Dis-le à voix haute. Que veut-il dire, à ton avis ? Demande à un adulte !
 glossary:
   ancien: Qui existe depuis très longtemps.

@@ -27,13 +27,17 @@ scenes:
     question:
       prompt: Dans quoi voyage l’œuf ?
       options: [Dans un bonnet, Dans une casserole, Dans une chaussette, Dans un panier]
+      explanations:
+        - $hero choisit le bonnet, et l’œuf aime la laine.
+        - $hero choisit la casserole, et $friend cache le sel.
+        - $hero choisit la chaussette qui sent le fromage.
   - id: racer
     sprite: $racer_sprite
     is_optional: true
     paragraphs:
       - $scenery [Soudain|, quand soudain] arrive un $racer [Il|qui] va plus vite que tout [Il|et] freine <très fort|dans un bruit terrible> [, si bien que] $friend fait trois tours.
       - « Je vous emmène, dit le $racer [Mais|, mais] j’ai un petit problème [Je|, c’est que je] ne sais pas aller lentement [, car] personne ne m’a appris [, et] mon dernier client est encore tout vert. »
-      - $friend trouve l’idée <bonne|excellente> [Il|, parce qu’il] est déjà très fatigué [Mais|, mais] $hero regarde l’œuf [, car] la route tourne beaucoup [, et] personne ne veut arriver avec une omelette.
+      - $friend <aime|adore> cette idée [Il|, parce qu’il] est déjà très fatigué [Mais|, mais] $hero regarde l’œuf [, car] la route tourne beaucoup [, et] personne ne veut arriver avec une omelette.
       - Le $racer ne tient pas en place [Il|et] compte déjà jusqu’à trois [, pendant que] l’œuf dit « $sound » [Sa voix est|d’une voix] <toute petite|toute tremblante> [Il|, si bien qu’il] faut vite une idée.
     choices:
       Poser un verre d’eau sur son dos: $hero pose un verre sur son dos [Le verre|, et ce verre] est plein d’eau [Alors|, alors] le $racer fait très attention [Il|et] ne perd pas une goutte [Mais|, mais] $friend boit tout à l’arrivée.
@@ -67,6 +71,10 @@ scenes:
     question:
       prompt: Quel nom reçoit l’œuf ?
       options: [Caramel, Capitaine, Tonnerre, Petite Poire]
+      explanations:
+        - Quand il entend le nom Caramel, l’œuf devient tout rose.
+        - Quand il entend le nom Capitaine, l’œuf se tient tout droit.
+        - Quand il entend le nom Tonnerre, l’œuf fait beaucoup de bruit.
   - id: object
     sprite: $object_sprite
     is_optional: true
@@ -95,7 +103,7 @@ scenes:
     sprite: $collector_sprite
     paragraphs:
       - Ils mangent $snack [Soudain|, quand soudain] passe un $collector [Il|qui] <adore tout ce qui est rond|collectionne passionnément les objets ronds> [Il|et] <emporte|chaparde> l’œuf sans rien demander [Alors|, alors] ils le <suivent|poursuivent> jusque chez lui.
-      - Il y a là mille choses rondes [Elles|qui] se ressemblent <toutes|à s’y méprendre> [, car] il les a peintes en blanc [, si bien que] $friend <embrasse|câline tendrement> un oignon [Il|et] l’appelle « mon petit ».
+      - Il a mille boules [Elles|qui] se ressemblent <toutes|étrangement> [, car] il les a peintes en blanc [, si bien que] $friend <embrasse|câline tendrement> un oignon [Il|et] l’appelle « mon petit ».
       - value: perseverance
         text: $hero regarde une boule [Mais|, mais] ce n’est pas l’œuf [, et] la suivante non plus [Pourtant|, et pourtant] $hero n’abandonne pas [$hero|et] en <regarde|examine> cent autres.
       - « Pardon, <dit|bredouille> le $collector [C’est que|, mais] je voulais de la compagnie [, et] les boules ne partent jamais [Enfin,|, même si] elles roulent parfois un peu [, et] je ne sais plus où il est. »
@@ -109,6 +117,10 @@ scenes:
     question:
       prompt: Où est caché l’œuf chez le $collector ?
       options: [Dans une botte, Dans la baignoire, Dans le lit, Dans le four]
+      explanations:
+        - $hero l’appelle, et la voix sort d’une botte.
+        - $hero chatouille les boules, et l’œuf rit dans la baignoire.
+        - Le lit est tiède, car l’œuf est sous la couette.
   - id: legs
     sprite: $friend_sprite
     is_optional: true
@@ -132,7 +144,7 @@ scenes:
     choices:
       Traverser avec la corde: $hero lance la corde [Elle|, qui] s’accroche de l’autre côté [Alors|, alors] ils traversent tout doucement [, pendant que] $friend ferme les yeux [, et] il crie encore longtemps après l’arrivée.
       S’envoler avec le parapluie: $hero ouvre le parapluie [, et] un courant les soulève [Ils|, si bien qu’ils] passent comme une plume [, pendant que] $friend pend au manche [Il|et] appelle ça son plus beau saut.
-      Écrire un mot pour demander de l’aide: $hero écrit un mot très poli [Le mot|qui] descend tout doucement [Alors|, et alors] une main <énorme|gigantesque> apparaît [Elle|et] les pose de l’autre côté [Puis elle|, puis] leur dit au revoir du doigt.
+      Écrire un mot pour demander de l’aide: $hero écrit un mot très poli [Le mot|qui] descend tout doucement [Alors|, et alors] une main <énorme|gigantesque> apparaît [Elle|et] les pose de l’autre côté [Puis elle|, puis] leur fait coucou du doigt.
   - id: farewell
     sprite: $friend_sprite
     is_optional: true
@@ -148,7 +160,7 @@ scenes:
   - id: nest
     sprite: $parent_sprite
     paragraphs:
-      - Ils arrivent enfin au nid [Là|, où] les attend papa $parent [Il|, qui] $parent_look [Il|et] porte des lunettes très sales [, et] il est assis sur un melon [Il lui|, à qui il] chante une berceuse.
+      - Ils arrivent enfin au nid [C’est celui de|de] papa $parent [Il|, qui] $parent_look [Il|et] porte des lunettes très sales [, et] il est assis sur un melon [Il lui|, à qui il] chante une berceuse.
       - « Allez-vous-en, <crie|gronde> le papa [, car] mon œuf est en train de dormir [, et] c’est un œuf magnifique [Bon, il|, même s’il] est un peu vert [Il|et] ne dit rien depuis ce matin. »
       - value: courage
         text: Sa voix fait tout trembler [, et] $friend court se cacher [, et] $hero a très peur aussi [Mais $hero|, mais] fait un pas en avant [, car] l’œuf a besoin de son papa.
@@ -157,7 +169,7 @@ scenes:
           - Le papa souffle très fort [, et] l’œuf part dans les airs [Mais|, mais] il est dans le bonnet [Le bonnet|, qui] s’ouvre comme un parachute [Il|, si bien qu’il] redescend sans se faire mal.
           - Le papa souffle très fort [, et] des cailloux volent partout [Mais|, mais] l’œuf est dans la casserole [Alors|, alors] $hero met le couvercle [, et] on entend seulement ding, ding.
           - Le papa souffle très fort [Mais|, mais] il sent alors la chaussette [Ça|, ce qui] lui coupe le souffle [Il|, si bien qu’il] ne peut plus crier [, et] $hero en profite pour s’approcher.
-      - À ce moment, l’œuf fait crac [, et] une <longue|longue et fine> fente apparaît [, car] le bébé veut sortir [Mais|, mais] son papa ne regarde que le melon [Alors|, alors] $hero doit agir tout de suite.
+      - À ce moment, l’œuf fait crac [, et] une longue fissure apparaît [, car] le bébé veut sortir [Mais|, mais] son papa ne regarde que le melon [Alors|, alors] $hero doit agir tout de suite.
     choices:
       Nettoyer les lunettes du papa: $hero nettoie les lunettes [, et] le papa regarde le melon [Puis il|, puis il] regarde l’œuf [Il|et] devient rouge comme une tomate [Alors il serre|avant de serrer] son vrai œuf contre lui.
       Laisser l’œuf appeler son papa: $hero lève l’œuf bien haut [, et] l’œuf crie « $sound » [Alors|, alors] le papa ne bouge plus [, car] il connaît bien cette voix [, et] il court l’embrasser en pleurant.
@@ -165,6 +177,10 @@ scenes:
     question:
       prompt: Comment le papa retrouve-t-il son œuf ?
       options: [Il le voit avec ses lunettes propres, Il reconnaît sa voix, On le met à la place du melon, Il le reçoit par la poste]
+      explanations:
+        - $hero nettoie ses lunettes, et il voit enfin le melon.
+        - L’œuf crie, et le papa connaît bien cette voix.
+        - $hero fait l’échange pendant que $friend occupe le papa.
   - id: ending
     sprite: $parent_sprite
     paragraphs:
@@ -178,10 +194,10 @@ scenes:
           - Le papa adore le nom Tonnerre [, car] le bébé a le hoquet [, et] on l’entend de très loin [, si bien que] les gens lèvent la tête [, et] certains ouvrent leur parapluie.
       - after: nest
         variants:
-          - Maintenant, le papa voit tout [Il|et] trouve le monde <très beau|extraordinaire> [Alors|, alors] il donne une grande fête [Il y a|où il y a] du melon en dessert [Mais|, mais] lui n’en prend pas.
+          - Maintenant, le papa voit tout [Il|et] trouve le monde <très beau|extraordinaire> [Alors|, alors] il donne une grande fête [Il y a|avec] du melon en dessert [Mais|, mais] lui n’en prend pas.
           - Depuis, ils chantent ensemble [, et] leur chanson est <connue|célèbre> partout [Elle|, car elle] est facile à apprendre [Elle|et] dit seulement « $sound » [, et] $hero a toujours sa place au premier rang.
           - Le papa n’a rien remarqué [Mais|, mais] le melon lui manque un peu [Alors|, alors] $hero le lui rend [, et] le bébé a maintenant un frère [Il|qui] est vert et très sage.
-      - $hero rentre avec $friend [, et] ils bâillent tout le long [Soudain|, quand soudain] une chose tombe du ciel [Elle|et] rebondit trois fois [Alors|, alors] $friend la regarde bien [Cette fois,|, et cette fois] c’est une poire.
+      - $hero rentre avec $friend [, et] ils bâillent en chemin [Soudain|, quand soudain] une chose tombe du ciel [Elle|et] rebondit trois fois [Alors|, alors] $friend la regarde bien [Cette fois,|, et cette fois] c’est une poire.
 inference_questions:
   - prompt: Pourquoi le papa est-il assis sur un melon ?
     options: [Il voit mal et le prend pour son œuf, Il le garde pour le dîner, C’est un cadeau de $friend, Il n’a pas de chaise]

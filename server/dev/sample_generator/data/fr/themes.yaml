@@ -19,7 +19,7 @@ space:
   parent_look: a de longs poils violets
   baby_action: rugit comme un chaton
 ocean:
-  friend: Pinceau
+  friend: Pinçon
   friend_kind: crabe
   start: plonge dans la mer
   scenery: Les algues dansent doucement [, et] un poisson passe en sifflant

@@ -13,7 +13,6 @@ practice_paragraphs:
   - Eles querem marcar o caminho [Mas|, mas] setas são sem graça [Então|, então] $hero escreve $words [, enquanto] $friend faz um risco [O risco|que] sai todo torto.
   - $friend procura palavras mágicas [Então|, então] $hero tenta $words [, e] eles esperam um momento [Mas|, mas] nada acontece [Mesmo assim|, e mesmo assim] eles se sentem melhor.
   - Foi um grande dia [, e] ninguém quer esquecer [Então|, então] $hero pega um lápis [Depois|e] escreve $words [É|, o que é] um bom começo.
-path_explanation: "Veja o que acontece: $excerpt"
 unknown_word_prompt: Esta palavra ainda não está no meu pequeno dicionário. Fale em voz alta. O que você acha que ela quer dizer? Pergunte a um adulto!
 glossary:
   antigo: Que existe há muito tempo.

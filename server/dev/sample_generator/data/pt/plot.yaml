@@ -9,7 +9,7 @@ premise:
   companion: $friend, um $friend_kind que acha que sabe tudo sobre ovos.
   obstacle: O papai enxerga mal e está chocando um melão.
 opening:
-  - Hoje $hero $start [, e] tudo parece <calmo|absolutamente tranquilo> [De repente|, até que de repente] algo cai lá de cima [, e] quica três vezes [Depois para|antes de parar] nas suas mãos [É|, e é] um ovo <grande|gigantesco>.
+  - Hoje $hero $start [, e] tudo parece <calmo|absolutamente tranquilo> [De repente|, até que de repente] algo cai lá de cima [e] quica três vezes [Depois para|antes de parar] nas suas mãos [É|, e é] um ovo <grande|gigantesco>.
   - Um $friend_kind chega <correndo|em disparada> [Ele|e] se apresenta todo sério [. “Meu|, dizendo “Meu] nome é $friend [, e] eu sei tudo sobre ovos [Então|, então] pode acreditar [Isso|que isso] aí é uma pera.”
 scenes:
   - id: start
@@ -27,6 +27,10 @@ scenes:
     question:
       prompt: Onde $hero leva o ovo?
       options: [Num gorro, Numa panela, Numa meia, Numa cesta]
+      explanations:
+        - $hero escolhe o gorro, e o ovo gosta da lã.
+        - $hero escolhe a panela, e $friend esconde o sal.
+        - $hero escolhe a meia que tem chulé.
   - id: racer
     sprite: $racer_sprite
     is_optional: true
@@ -67,13 +71,17 @@ scenes:
     question:
       prompt: Que nome $hero dá ao ovo?
       options: [Pipoca, Capitão, Trovão, Pera]
+      explanations:
+        - Ao ouvir o nome Pipoca, o ovo pula de alegria.
+        - Ao ouvir o nome Capitão, o ovo fica bem reto.
+        - Ao ouvir o nome Trovão, o ovo faz muito barulho.
   - id: object
     sprite: $object_sprite
     is_optional: true
     paragraphs:
       - O caminho se divide em dois [, e] $friend aponta para os dois lados [Assim|, porque assim] ele nunca erra [Mas|, mas] alguém tosse no chão [É|, e é] $object que fala<| sem parar>.
-      - “Tchau, que dia <ruim|horroroso>”, diz a voz [“Eu|, “porque eu] detesto visitas [, e] não gosto de ajudar [Também|, e também] não conheço o caminho [Então|, então] não me perguntem nada.”
-      - Mas a voz parece muito <feliz|animada> [Ela|e] até dá risada [Então|, então] $friend coça a cabeça [Ela|, ainda mais quando ela] diz que ele é alto [Mas|, pois] ele é bem baixinho.
+      - “Tchau, que dia <ruim|horroroso>”, diz a voz [“Eu|, “porque eu] detesto visitas [e] não gosto de ajudar [Também|, e também] não conheço o caminho [Então|, então] não me perguntem nada.”
+      - Mas a voz parece muito <feliz|animada> [Ela|e] até dá risada [Então|, então] $friend coça a cabeça [Ela|, ainda mais quando ela] diz que ele é alto [Mas ele é|, embora ele seja] bem baixinho.
       - Depois a voz grita “esquerda” [, e] $friend já vai para lá [Mas|, mas] $hero segura o amigo a tempo [, porque] tem algo <estranho|suspeito> ali [, e] aquele lado cheira muito mal.
     choices:
       Fazer tudo ao contrário: $hero vai para a direita [, porque] a voz fala ao contrário [, e] o caminho é o certo [Então|, então] a voz grita “muito mal” [Ela|e] fica toda <contente|orgulhosa da turma>.
@@ -94,14 +102,14 @@ scenes:
   - id: collector
     sprite: $collector_sprite
     paragraphs:
-      - Eles comem $snack [Nisso|, e nisso] passa um $collector [Ele|que] coleciona coisas redondas [Ele|e] leva o ovo sem pedir [Então|, então] eles <correm atrás|o perseguem até a casa dele>.
-      - Ele tem mil bolas [, e] todas parecem <iguais|idênticas> [, porque] ele pintou tudo de branco [Por isso|, por isso] $friend abraça uma cebola [Ele|e] <diz|murmura carinhosamente> “meu pequeno” para ela.
+      - Eles vão comer $snack [Nisso|, e nisso] passa um $collector [Ele|que] coleciona coisas redondas [Ele|e] leva o ovo sem pedir [Então|, então] eles <correm atrás|o perseguem até a casa dele>.
+      - A casa dele tem mil bolas [, e] todas parecem <iguais|idênticas> [, porque] ele pintou tudo de branco [Por isso|, por isso] $friend se confunde [Ele|e] abraça uma cebola [Ele|e] <diz|murmura carinhosamente> “meu pequeno” para ela.
       - value: perseverance
         text: $hero olha uma bola [Mas|, mas] não é o ovo [, e] a próxima também não [Mesmo assim|, e mesmo assim] $hero não desiste [e] <olha|examina pacientemente> mais cem.
-      - “Desculpem”, <diz|gagueja> o $collector [“Eu|, “mas eu] só queria companhia [, e] as bolas nunca vão embora [Bom,|, se bem que] às vezes elas rolam [, e] agora <perdi o ovo|não sei qual delas é o ovo>.”
+      - “Desculpem”, <diz|gagueja> o $collector [“Eu|, “mas eu] só queria companhia [, e] as bolas nunca vão embora [Bom,|, se bem que] às vezes rolam [, e] agora <perdi o ovo|não sei qual delas é o ovo>.”
       - value: kindness
         text: Ele parece muito <sozinho|solitário> [Então|, então] $hero não briga [e] divide o lanche [Depois|, e depois] promete voltar amanhã [, e] ele abre um sorriso<| enorme>.
-      - Lá fora já está tarde [, e] o ovo tem pouco tempo [Então|, então] $hero pede silêncio [e] <olha a|observa a imensa> montanha branca [, enquanto] $friend <chora|soluça por causa da cebola>.
+      - Lá fora já está tarde [, e] o sol vai embora [, e] o ovo tem pouco tempo [Então|, então] $hero pede silêncio [e] <olha a|observa a imensa> montanha branca [, enquanto] $friend <chora|soluça> com a cebola.
     choices:
       Chamar o ovo pelo nome: $hero chama o ovo pelo nome [, e] alguém responde “$sound” [A voz|com uma voz que] vem de uma bota [, e] lá está o ovo [Então|, então] eles o tiram dali [e] seguem viagem.
       Fazer cócegas em todas as bolas: $hero faz cócegas nas bolas [, e] quase todas ficam sérias [Mas|, mas] uma ri na banheira [, e] lá está o ovo [Então|, então] eles o secam bem [e] seguem viagem.
@@ -109,6 +117,10 @@ scenes:
     question:
       prompt: Onde o ovo aparece na casa do $collector?
       options: [Numa bota, Na banheira, Na cama, No forno]
+      explanations:
+        - $hero chama o ovo, e a voz vem de uma bota.
+        - $hero faz cócegas, e o ovo ri na banheira.
+        - A única bola morna está na cama.
   - id: legs
     sprite: $friend_sprite
     is_optional: true
@@ -148,8 +160,8 @@ scenes:
   - id: nest
     sprite: $parent_sprite
     paragraphs:
-      - Enfim eles chegam ao ninho [Ali|, onde] está o papai $parent [Ele|, que] $parent_look [Ele|e] usa óculos muito sujos [, e] ele choca um melão [Ele canta|, cantando] <baixinho|uma canção de ninar>.
-      - “Fora daqui”, <grita|ruge> o papai [“Meu|, “porque meu] ovo está dormindo [, e] é um ovo <lindo|magnífico> [Só que|, só que] hoje está meio amarelo [, e] <anda calado|não falou nada o dia todo>.”
+      - Enfim eles chegam ao ninho [Ali|, onde] está o papai $parent [Ele|, que] $parent_look [Ele|e] usa óculos muito sujos [, e] não vê quase nada [Ele|, tanto que] choca um melão [Ele canta|, cantando] <baixinho|uma canção de ninar>.
+      - “Fora daqui”, <grita|ruge> o papai [“Meu|, “porque meu] ovo está dormindo [, e] é um ovo <lindo|magnífico> [Só que|, só que] hoje está meio amarelo [e] <anda calado|não falou nada o dia todo>.”
       - value: courage
         text: A voz faz tudo tremer [, e] $friend se esconde [, enquanto] $hero sente as pernas moles [Mas|, mas] dá um passo à frente [, porque] o ovo precisa do papai.
       - after: start
@@ -157,7 +169,7 @@ scenes:
           - O papai sopra com força [, e] o ovo sai voando [Mas|, mas] ele está no gorro [O gorro|, que] se abre como um paraquedas [Assim|, e assim] ele desce sem se machucar.
           - O papai sopra com força [, e] voam pedras para todo lado [Mas|, mas] o ovo está na panela [Então|, então] $hero põe a tampa [, e] só se ouve plim, plim.
           - O papai enche o peito [Mas|, mas] sente o cheiro da meia [Ele|e] fica <tonto|completamente zonzo> [, de modo que] nem consegue gritar [, e] $hero chega mais perto.
-      - Aí o ovo faz crec [, e] aparece uma rachadura<| comprida> [, porque] o bebê já quer sair [Mas|, mas] o papai só olha o melão [Então|, então] $hero precisa agir já.
+      - Aí o ovo faz crec [Depois|, e depois] faz crac [, e] aparece uma rachadura<| comprida> [, porque] o bebê já quer sair [Mas|, mas] o papai só olha o melão [Então|, então] $hero precisa agir já.
     choices:
       Limpar os óculos do papai: $hero limpa os óculos dele [, e] o papai olha o melão [Depois|, e depois] olha o ovo [Ele|e] fica vermelho<| como um tomate> [Então|, então] abraça o ovo certo.
       Deixar o ovo chamar o papai: $hero levanta o ovo [, e] o ovo grita “$sound” [Então|, então] o papai fica quieto [Ele|, porque] conhece bem essa voz [, e] logo vem um abraço<| cheio de lágrimas>.
@@ -165,12 +177,16 @@ scenes:
     question:
       prompt: Como o papai recupera o ovo?
       options: [Ele enxerga com os óculos limpos, Ele reconhece a voz, O ovo fica no lugar do melão, O ovo chega pelo correio]
+      explanations:
+        - $hero limpa os óculos, e ele enfim vê o melão.
+        - O ovo grita, e o papai conhece bem essa voz.
+        - $hero faz a troca enquanto $friend distrai o papai.
   - id: ending
     sprite: $parent_sprite
     paragraphs:
       - value: teamwork
         text: A casca é muito dura [Então|, então] $hero monta uma equipe [, e] o papai segura o ovo [, enquanto] $friend dá batidinhas [Juntos|, até que juntos] eles abrem um buraquinho.
-      - O ovo enfim se abre [, e] sai um bebê $parent [Ele|que] $baby_action [Ele|e] olha <em volta|para todos maravilhado> [Depois|, e depois] diz “$sound” [, enquanto] $friend desmaia de alegria.
+      - O ovo enfim se abre [, e] todos chegam perto [Aí|, e aí] sai um bebê $parent [Ele|que] $baby_action [Ele|e] olha <em volta|para todos maravilhado> [Depois|, e depois] diz “$sound” [, enquanto] $friend desmaia de alegria.
       - after: guard
         variants:
           - O papai adora o nome Pipoca [, porque] o bebê <vive pulando|não para de pular> [Ele|e] beija todo mundo [Beija até|, inclusive] uma pedra [, pois] ainda <está aprendendo|tem muito o que aprender>.
@@ -181,7 +197,7 @@ scenes:
           - Agora o papai enxerga tudo [Ele|e] acha o mundo <lindo|maravilhoso> [Então|, então] dá uma grande festa [, e] a sobremesa é melão [Mas|, mas] ele <não quer|prefere não provar nem um pedacinho>.
           - Desde então eles cantam juntos [, e] a dupla fica <famosa|famosíssima> [, porque] a letra é muito fácil [Ela|e] só diz “$sound” [, e] $hero <sempre aplaude|sempre tem lugar na primeira fila>.
           - O papai nunca nota a troca [Mas|, mas] sente saudade do melão [Então|, então] $hero o devolve [, e] o bebê ganha um irmão [Ele|que] é amarelo e muito calmo.
-      - $hero volta para casa [, e] $friend vai junto [, e] os dois bocejam [Mas|, mas] algo cai lá de cima [e] quica três vezes [Então|, então] $friend olha bem [Desta vez|, e desta vez] é mesmo uma pera.
+      - $hero volta para casa [, e] $friend vai junto [, enquanto] os dois bocejam [Mas|, mas] algo cai lá de cima [e] quica três vezes [Então|, então] $friend olha bem [Desta vez|, e desta vez] é mesmo uma pera.
 inference_questions:
   - prompt: Por que o papai está sentado num melão?
     options: [Ele enxerga mal e acha que é o ovo, Ele está guardando o jantar, Foi um presente de $friend, Ele não tem cadeira]

@@ -6,7 +6,7 @@ space:
   scenery: As estrelas brilham bem perto [, e] um planeta passa rolando
   nest: o Planeta Peludo
   guard: marciano
-  collector: piloto de disco voador
+  collector: astronauta
   racer: cometa
   sleeper: satélite
   object: um telescópio
