@@ -15,7 +15,7 @@ export const createFakeSpeechEngine = ({ voices = DEFAULT_VOICES } = {}) => {
 
   return {
     utterances,
-    getVoices: async () => voices,
+    getVoices: async () => voices.map(voice => ({ ...voice })),
     speak (text, options) {
       if (current) throw new Error(`speak("${text}") was called while "${current.text}" was playing`)
       current = { text, options }

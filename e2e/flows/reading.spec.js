@@ -109,13 +109,19 @@ test('acceptance check 9: cached pages open after a cold start offline, and a ch
 })
 
 test('read-aloud keeps the spoken word in view', async ({ page, app, family, reading }) => {
-  const profile = await family.createProfile({ textSize: 'xl', ttsRate: 1.5 })
+  const profile = await family.createProfile({ ttsRate: 1.5 })
   const [node] = (await family.createStory(profile, { nodeCount: 1 })).nodes
+  await page.clock.install()
   await app.open(family)
   await reading.continueStory(profile)
-  const secondParagraph = page.getByLabel(node.text.split('\n\n')[1])
-  await expect(secondParagraph).not.toBeInViewport()
+  const lastWord = page.getByLabel(node.text.split('\n\n').at(-1)).getByText(/\S/).last()
+  await expect(lastWord).not.toBeInViewport()
 
   await app.getButton('Read to me').click()
-  await expect(secondParagraph).toBeInViewport({ timeout: 30_000 })
+  await expect(app.getButton('Pause')).toBeVisible()
+  await expect.poll(async () => {
+    await page.clock.runFor(3000)
+    return app.getButton('Pause').isHidden()
+  }, { intervals: [100], timeout: 60_000 }).toBe(true)
+  await expect(lastWord).toBeInViewport()
 })

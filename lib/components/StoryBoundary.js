@@ -6,15 +6,15 @@ import { Screen } from './Screen'
 import { ScreenHeader } from './ScreenHeader'
 
 /**
- * Loads the story and the profile of a story route. Renders `children({ story, profile, isFetching })`
+ * Loads the story and the profile of a story route. Renders `children({ story, profile })`
  * as soon as both are cached, and the loading or error state with a way back until then.
  */
 export const StoryBoundary = ({ profileId, storyId, children }) => {
   const navigation = useNavigation()
   const storyQuery = useStory(storyId)
-  const { data: story, isFetching } = storyQuery
+  const story = storyQuery.data
 
-  if (story) return <ProfileBoundary profileId={profileId}>{profile => children({ story, profile, isFetching })}</ProfileBoundary>
+  if (story) return <ProfileBoundary profileId={profileId}>{profile => children({ story, profile })}</ProfileBoundary>
   return (
     <Screen header={<ScreenHeader onClose={() => navigation.goBack()} />}>
       <QueryBoundary isSpoken query={storyQuery}>{() => null}</QueryBoundary>

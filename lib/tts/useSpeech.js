@@ -20,12 +20,16 @@ export const useSpeech = (language, voiceSettings) => {
 
   const { voiceId, rate } = voiceSettings ?? profileVoiceSettings
   const textLanguage = language ?? i18n.language
-  const voice = useMemo(() => selectVoice(voices ?? [], textLanguage, voiceId), [voices, textLanguage, voiceId])
+  // Strings keep `speak` stable when the voice list is reloaded, so paused playback keeps its position.
+  const { identifier, language: locale } = useMemo(
+    () => selectVoice(voices ?? [], textLanguage, voiceId) ?? {},
+    [voices, textLanguage, voiceId]
+  )
   const isSpeaking = useSyncExternalStore(player.subscribe, () => player.getOwnerId() === ownerId)
 
   const speak = useCallback((text, { onBoundary, onEnd } = {}) => {
-    if (voice) player.speak({ ownerId, text, voice, rate, onBoundary, onEnd })
-  }, [player, ownerId, voice, rate])
+    if (identifier) player.speak({ ownerId, text, voice: { identifier, language: locale }, rate, onBoundary, onEnd })
+  }, [player, ownerId, identifier, locale, rate])
 
   const stop = useCallback(() => {
     if (player.getOwnerId() === ownerId) player.stop()
@@ -34,5 +38,5 @@ export const useSpeech = (language, voiceSettings) => {
   useEffect(() => stop, [stop])
   useEffect(() => navigation?.addListener('blur', stop), [navigation, stop])
 
-  return { hasVoice: voice !== undefined, isSpeaking, speak, stop }
+  return { hasVoice: identifier !== undefined, isSpeaking, speak, stop }
 }

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { QuizScreen } from '../../../lib/screens/quiz/QuizScreen'
 import { buildQuiz, createDeferred, replyError } from '../../support'
 import { press } from '../../support/actions'
-import { buildPath, renderStoryScreen } from '../../support/storyScreens'
+import { advanceSeconds, buildPath, renderStoryScreen } from '../../support/storyScreens'
 
 jest.useFakeTimers()
 
@@ -42,6 +42,15 @@ it('moves on to the next question', async () => {
   await press('Next question')
   expect(screen.getByRole('heading', { name: 'Question 2?' })).toBeOnTheScreen()
   expect(screen.queryByText('That’s right!')).toBeNull()
+})
+
+it('does not take a double tap on Next as an answer', async () => {
+  await renderQuiz()
+  await press('Answer 1A')
+  await press('Next question')
+  expect(screen.getByRole('button', { name: 'Answer 2D' })).toBeDisabled()
+  await advanceSeconds(0.5)
+  expect(screen.getByRole('button', { name: 'Answer 2D' })).toBeEnabled()
 })
 
 it('resumes at the first unanswered question and completes the story after the answers', async () => {

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { colors } from '../../../lib/constants/colors'
 import { ReaderScreen } from '../../../lib/screens/reader/ReaderScreen'
-import { buildNode, buildQuiz, buildWord, createDeferred, replyError } from '../../support'
+import { buildNode, buildQuiz, buildWord, changeAppState, createDeferred, replyError } from '../../support'
 import { press } from '../../support/actions'
 import { createFakeSpeechEngine } from '../../support/fakeSpeechEngine'
 import { buildNodeResponse, buildPath, buildText, renderStoryScreen } from '../../support/storyScreens'
@@ -162,6 +162,16 @@ describe('read-aloud', () => {
     expect(screen.getByText('Text')).not.toHaveStyle({ backgroundColor: colors.highlight })
     await press('Next page')
     expect(speechEngine.getCurrentText()).toBeNull()
+  })
+
+  it('pauses in the background and resumes at the same word', async () => {
+    const { speechEngine } = await renderReader()
+    await press('Read to me')
+    act(() => speechEngine.emitBoundary(4, 3))
+    await changeAppState('background')
+    await changeAppState('active')
+    await press('Keep going')
+    expect(speechEngine.getCurrentText()).toBe('ran.')
   })
 
   it('speaks a tapped word in the language of the story', async () => {

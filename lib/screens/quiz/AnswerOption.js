@@ -11,8 +11,8 @@ const RESULTS = {
   incorrect: { icon: 'xmark', color: colors.error, container: colors.errorContainer, labelKey: 'quiz.incorrectOption' }
 }
 
-/** `status` is 'open' before the answer, then 'correct', 'incorrect' or 'closed'. */
-export const AnswerOption = ({ label, status, language, storyStyle, onPress }) => {
+/** `status` is 'neutral', 'correct' or 'incorrect'. */
+export const AnswerOption = ({ label, status, language, storyStyle, disabled, onPress }) => {
   const { t } = useTranslation()
   const result = RESULTS[status]
 
@@ -24,7 +24,7 @@ export const AnswerOption = ({ label, status, language, storyStyle, onPress }) =
       backgroundColor={result?.container ?? storyStyle.surface}
       borderColor={result?.color}
       aria-label={result ? t(result.labelKey, { label }) : label}
-      disabled={status !== 'open'}
+      disabled={disabled}
       testID='answer-option'
       onPress={onPress}
     >

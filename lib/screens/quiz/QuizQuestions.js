@@ -1,5 +1,5 @@
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics'
-import { useRef, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStoryWrites } from '../../api'
 import { ProgressDots } from '../../components/ProgressDots'
@@ -13,10 +13,13 @@ import { FeedbackPanel } from './FeedbackPanel'
 import { QuestionCard } from './QuestionCard'
 import { useRevealOption } from './useRevealOption'
 
+// An option can appear under the Next button, where a double tap would give a final answer.
+const DOUBLE_TAP_MS = 400
+
 const getOptionStatus = (optionIndex, answer, correctIndex) => {
-  if (answer === undefined) return 'open'
+  if (answer === undefined) return 'neutral'
   if (optionIndex === correctIndex) return 'correct'
-  return optionIndex === answer ? 'incorrect' : 'closed'
+  return optionIndex === answer ? 'incorrect' : 'neutral'
 }
 
 /** Asks the questions from the first unanswered one on. Each answer is saved at once and is final. */
@@ -29,6 +32,12 @@ export const QuizQuestions = ({ story, profile }) => {
   const [questionIndex, setQuestionIndex] = useState(Math.min(answers.length, lastIndex))
   // The cache notifies asynchronously, so `answers` alone would let through a second tap.
   const answeredIndexRef = useRef(-1)
+  const [enabledIndex, setEnabledIndex] = useState(questionIndex)
+
+  useEffect(() => {
+    const timeoutId = setTimeout(setEnabledIndex, DOUBLE_TAP_MS, questionIndex)
+    return () => clearTimeout(timeoutId)
+  }, [questionIndex])
 
   const question = questions[questionIndex]
   const answer = answers[questionIndex]
@@ -78,6 +87,7 @@ export const QuizQuestions = ({ story, profile }) => {
         <View key={index} onLayout={index === question.correctIndex ? onOptionLayout : undefined}>
           <AnswerOption
             label={option}
+            disabled={answer !== undefined || questionIndex !== enabledIndex}
             status={getOptionStatus(index, answer, question.correctIndex)}
             language={story.language}
             storyStyle={storyStyle}

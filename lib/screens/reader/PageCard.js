@@ -5,12 +5,14 @@ import { ReportStoryButton } from '../../components/ReportStoryButton'
 import { SpeakerButton } from '../../components/SpeakerButton'
 import { Text } from '../../components/Text'
 import { layout, radii, shadow, spacing } from '../../constants/layout'
+import { useAnnouncement } from '../../hooks/useAnnouncement'
 
 /** The card that holds the title, the flag button, the text and, in passage mode, the progress within the node. */
-export const PageCard = ({ story, storyStyle, passageIndex, passageCount, children }) => {
+export const PageCard = ({ story, nodeIndex, storyStyle, passageIndex, passageCount, children }) => {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { accent, container } = storyStyle
+  useAnnouncement(t('reader.pagePosition', { current: nodeIndex + 1, total: story.lengthNodes }))
 
   return (
     <View style={[styles.card, { backgroundColor: storyStyle.page }]}>

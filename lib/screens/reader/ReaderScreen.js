@@ -4,8 +4,8 @@ import { StoryReader } from './StoryReader'
 
 export const ReaderScreen = ({ navigation, route }) => (
   <StoryBoundary {...route.params}>
-    {({ story, profile, isFetching }) => story.nodes.length > 0
-      ? <StoryReader key={story.id} story={story} profile={profile} isFetching={isFetching} />
+    {({ story, profile }) => story.nodes.length > 0
+      ? <StoryReader key={story.id} storyId={story.id} profile={profile} />
       : <LoaderRedirect story={story} navigation={navigation} />}
   </StoryBoundary>
 )

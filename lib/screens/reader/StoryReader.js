@@ -1,5 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake'
 import { useState } from 'react'
+import { useStory } from '../../api'
 import { ProgressDots } from '../../components/ProgressDots'
 import { StoryHeader } from '../../components/StoryHeader'
 import { useStoryStyle } from '../../hooks/useStoryStyle'
@@ -20,7 +21,9 @@ import { useStoryEnding } from './useStoryEnding'
 import { useStoryPosition } from './useStoryPosition'
 
 /** The Reader for a story that has at least one node. */
-export const StoryReader = ({ story, profile, isFetching }) => {
+export const StoryReader = ({ storyId, profile }) => {
+  // Read here, not passed down, so that the render which turns the page already has the new node.
+  const { data: story, isFetching } = useStory(storyId)
   useKeepAwake(undefined, { suppressDeactivateWarnings: true })
   const storyStyle = useStoryStyle(story, profile)
   const { node, goToNode } = useStoryPosition(story, isFetching)
@@ -80,7 +83,13 @@ export const StoryReader = ({ story, profile, isFetching }) => {
         />
       }
     >
-      <PageCard story={story} storyStyle={storyStyle} passageIndex={playback.passageIndex} passageCount={playback.passageCount}>
+      <PageCard
+        story={story}
+        nodeIndex={node.index}
+        storyStyle={storyStyle}
+        passageIndex={playback.passageIndex}
+        passageCount={playback.passageCount}
+      >
         <ReaderText
           key={`${node.id}/${playback.passageIndex}`}
           words={passage}

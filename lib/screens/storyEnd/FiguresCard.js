@@ -6,19 +6,19 @@ import { Text } from '../../components/Text'
 import { colors } from '../../constants/colors'
 import { spacing } from '../../constants/layout'
 
-export const FiguresCard = ({ figures: { wordCount, minutes, wpm, quizScore, questionCount } }) => {
+export const FiguresCard = ({ figures: { wordCount, minutes, wpm, quizScore, questionCount }, backgroundColor }) => {
   const { t, i18n } = useTranslation()
-  const { format } = new Intl.NumberFormat(i18n.language)
+  const numberFormat = new Intl.NumberFormat(i18n.language)
 
   return (
-    <Card style={styles.card}>
-      <Figure sprite='open-book' value={format(wordCount)} unit={t('storyEnd.words', { count: wordCount })} />
+    <Card backgroundColor={backgroundColor} style={styles.card}>
+      <Figure sprite='open-book' value={numberFormat.format(wordCount)} unit={t('storyEnd.words', { count: wordCount })} />
       <Figure
         sprite='stopwatch'
-        value={minutes === 0 ? '<1' : format(minutes)}
+        value={minutes === 0 ? '<1' : numberFormat.format(minutes)}
         unit={t('storyEnd.minutes', { count: Math.max(1, minutes) })}
       />
-      <Figure sprite='high-voltage' value={wpm === null ? '–' : format(wpm)} unit={t('storyEnd.wpm')} />
+      <Figure sprite='high-voltage' value={wpm === null ? '–' : numberFormat.format(wpm)} unit={t('storyEnd.wpm')} />
       {quizScore !== null && <Figure sprite='bullseye' value={`${quizScore}/${questionCount}`} unit={t('storyEnd.quiz')} />}
     </Card>
   )

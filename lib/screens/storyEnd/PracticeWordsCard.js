@@ -13,7 +13,7 @@ export const PracticeWordsCard = ({ words, language, storyStyle }) => {
   const { hasVoice, speak } = useSpeech(language)
 
   return (
-    <Card style={styles.card}>
+    <Card backgroundColor={storyStyle.surface} style={styles.card}>
       <SpokenHeading variant='label' text={t('storyEnd.practiceWords')} speakerColor={storyStyle.accent} />
       <View style={styles.words}>
         {words.map(({ id, word }) => (

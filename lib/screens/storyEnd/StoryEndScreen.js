@@ -43,6 +43,7 @@ const StoryEnd = ({ story, profile, navigation }) => {
       scene={renderScene}
       sceneHeight={336}
       statusBarStyle={themes[story.theme].statusBarStyle}
+      backgroundColor={storyStyle.background}
       contentStyle={styles.content}
       header={
         <StoryHeader profile={profile}>
@@ -61,7 +62,7 @@ const StoryEnd = ({ story, profile, navigation }) => {
       }
     >
       <SpokenHeading isCentered variant='display' text={t('storyEnd.title', { name: profile.name })} speakerColor={storyStyle.accent} />
-      <FiguresCard figures={figures} />
+      <FiguresCard figures={figures} backgroundColor={storyStyle.surface} />
       {figures.practiceWords.length > 0 && (
         <PracticeWordsCard words={figures.practiceWords} language={story.language} storyStyle={storyStyle} />
       )}
