@@ -46,7 +46,7 @@ module.exports = defineConfig([
     }
   },
   {
-    files: ['__tests__/**'],
+    files: ['__tests__/**', 'benchmarks/**'],
     languageOptions: { globals: Object.fromEntries(JEST_GLOBALS.map(name => [name, 'readonly'])) }
   }
 ])
