@@ -39,7 +39,7 @@ test('adult gate', async ({ app, newFamily: family, page, t, capture }) => {
   await app.getButton(t('common.grownUps')).click()
   await capture('adult-gate-first')
   await app.passGate()
-  await expect(app.getText(t('adultHub.emptyTitle'))).toBeVisible()
+  await expect(app.getText(t('profilePicker.emptyTitle'))).toBeVisible()
   await capture('adult-hub-empty')
 
   await app.getButton(t('common.close')).click()
@@ -55,7 +55,7 @@ test('adult gate', async ({ app, newFamily: family, page, t, capture }) => {
 
   await app.getButton(t('adultGate.notWorking')).click()
   await capture('adult-gate-recovery')
-  await app.getButton(t('adultGate.sendCode')).click()
+  await app.getButton(t('signIn.requestCode')).click()
   await page.getByLabel(t('adultGate.codeLabel')).fill('4827')
   await app.getButton(t('adultGate.addYear')).click()
   await capture('adult-gate-recovery-code')

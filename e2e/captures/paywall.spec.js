@@ -7,7 +7,7 @@ test('first offer and checkout results', async ({ app, capture, newFamily, page,
   await expect(purchaseButton).toBeVisible()
   await capture('paywall')
 
-  await app.getButton(t('paywall.deleteAccount')).scrollIntoViewIfNeeded()
+  await app.getButton(t('account.delete')).scrollIntoViewIfNeeded()
   await capture('paywall-links')
 
   await chooseInDevMenu(page, 'Store: refuse')

@@ -129,7 +129,7 @@ test('a second adult adds a year with an emailed code', async ({ app, family, pa
   await app.getButton(t('common.grownUps')).click()
 
   await app.getButton(t('adultGate.notWorking')).click()
-  await app.getButton(t('adultGate.sendCode')).click()
+  await app.getButton(t('signIn.requestCode')).click()
   await page.getByLabel(t('adultGate.codeLabel')).fill(SIGN_IN_CODE)
   await page.getByLabel(t('adultGate.yearLabel')).fill('1979')
   await app.getButton(t('adultGate.addYear')).click()

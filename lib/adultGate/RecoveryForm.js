@@ -44,7 +44,7 @@ export const RecoveryForm = ({ email, onPass, onBack }) => {
   const sendError = <FieldError message={getErrorMessage(requestCode.error)} isCentered />
 
   if (!hasSentCode) {
-    const sendButton = <Button title={t('adultGate.sendCode')} onPress={sendCode} isLoading={requestCode.isPending} />
+    const sendButton = <Button title={t('signIn.requestCode')} onPress={sendCode} isLoading={requestCode.isPending} />
     return (
       <Screen header={header} footer={<ActionBar>{sendError}{sendButton}</ActionBar>}>
         <EmptyState sprite='love-letter' title={t('adultGate.recoveryTitle')} message={t('adultGate.recoveryMessage')} />
@@ -86,7 +86,7 @@ export const RecoveryForm = ({ email, onPass, onBack }) => {
           />
         )}
       />
-      <Button variant='text' size='medium' title={t('adultGate.resendCode')} onPress={sendCode} isLoading={requestCode.isPending} />
+      <Button variant='text' size='medium' title={t('signIn.resendCode')} onPress={sendCode} isLoading={requestCode.isPending} />
       {sendError}
     </Screen>
   )

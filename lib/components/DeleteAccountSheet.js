@@ -27,7 +27,7 @@ export const DeleteAccountSheet = ({ isVisible, onClose }) => {
 
   const stepProps = isCancelStep
     ? { title: t('deleteAccount.cancelTitle'), message: t('deleteAccount.cancelMessage'), confirmLabel: t('deleteAccount.openStore') }
-    : { title: t('deleteAccount.title'), message: t('deleteAccount.message', { context: renewingStore }), confirmLabel: t('deleteAccount.confirm') }
+    : { title: t('deleteAccount.title'), message: t('deleteAccount.message', { context: renewingStore }), confirmLabel: t('account.delete') }
 
   return (
     <ConfirmationSheet

@@ -1,8 +1,10 @@
-import adult from './fragments/adult.json'
-import data from './fragments/data.json'
-import design from './fragments/design.json'
-import reader from './fragments/reader.json'
+import de from './de.json'
+import enGB from './en-GB.json'
+import enUS from './en-US.json'
 
 export const resources = {
-  'en-US': { translation: { ...data, ...design, ...reader, ...adult } }
+  'en-US': { translation: enUS },
+  // en-GB.json holds only the texts that differ. The other keys resolve through FALLBACK_LANGUAGE.
+  'en-GB': { translation: enGB },
+  de: { translation: de }
 }

@@ -36,7 +36,7 @@ export const AccountScreen = ({ navigation }) => {
     <ActionBar>
       <FieldError message={getErrorMessage(manageSubscription.error)} isCentered />
       {isManageable(entitlementQuery.data)
-        ? <Button title={t('account.manage')} onPress={() => manageSubscription.mutate()} isLoading={manageSubscription.isPending} />
+        ? <Button title={t('paywall.action.manage')} onPress={() => manageSubscription.mutate()} isLoading={manageSubscription.isPending} />
         : <Button title={t('account.seePlans')} onPress={openPaywall} />}
     </ActionBar>
   )

@@ -33,7 +33,7 @@ export const PlanSummary = ({ entitlement, onUpgrade }) => {
         {!isEntitled && <Text color={colors.textSecondary} style={styles.message}>{t('account.unentitledMessage', { context: status })}</Text>}
         {planDate && <DetailRow label={t(planDate.labelKey)} value={t('formats.longDate', { date: new Date(planDate.date) })} />}
         {isEntitled && <DetailRow label={t('account.readers')} value={t('common.position', { current: profiles.length, total: profileLimit })} hasDivider />}
-        {isEntitled && plan === 'individual' && <Button variant='secondary' size='medium' title={t('account.upgrade')} onPress={onUpgrade} style={styles.message} />}
+        {isEntitled && plan === 'individual' && <Button variant='secondary' size='medium' title={t('paywall.action.upgrade')} onPress={onUpgrade} style={styles.message} />}
       </View>
     </Card>
   )

@@ -34,7 +34,7 @@ export const AdultHubScreen = ({ navigation }) => {
   const emptyState = (
     <EmptyState
       illustration={<Illustration size={220}><ReadingAvatars avatars={['panda']} /></Illustration>}
-      title={t('adultHub.emptyTitle')}
+      title={t('profilePicker.emptyTitle')}
       message={t('adultHub.emptyMessage')}
     />
   )
@@ -42,7 +42,7 @@ export const AdultHubScreen = ({ navigation }) => {
   return (
     <Screen
       header={<ScreenHeader onClose={() => navigation.popTo('ProfilePicker')} title={t('common.grownUps')} />}
-      footer={<ActionBar><Button icon='plus' title={t('adultHub.addReader')} onPress={() => navigation.navigate('ProfileForm')} /></ActionBar>}
+      footer={<ActionBar><Button icon='plus' title={t('profilePicker.addReader')} onPress={() => navigation.navigate('ProfileForm')} /></ActionBar>}
       contentStyle={styles.content}
     >
       <QueryBoundary query={profilesQuery} isEmpty={() => !profile} empty={emptyState}>

@@ -12,7 +12,7 @@ export function LegalLinks () {
   return (
     <View style={styles.row}>
       {['privacy', 'terms'].map(legalDocument => (
-        <Button key={legalDocument} variant='text' title={t(`paywall.${legalDocument}Link`)} onPress={() => navigation.navigate('Legal', { document: legalDocument })} />
+        <Button key={legalDocument} variant='text' title={t(`legal.${legalDocument}.title`)} onPress={() => navigation.navigate('Legal', { document: legalDocument })} />
       ))}
     </View>
   )
@@ -26,8 +26,8 @@ export function AccountLinks () {
 
   return (
     <View style={styles.row}>
-      <Button variant='text' title={t('paywall.signOut')} onPress={() => setOpenSheet('signOut')} />
-      <Button variant='dangerText' title={t('paywall.deleteAccount')} onPress={() => setOpenSheet('deleteAccount')} />
+      <Button variant='text' title={t('account.signOut')} onPress={() => setOpenSheet('signOut')} />
+      <Button variant='dangerText' title={t('account.delete')} onPress={() => setOpenSheet('deleteAccount')} />
       <SignOutSheet isVisible={openSheet === 'signOut'} onClose={closeSheet} />
       <DeleteAccountSheet isVisible={openSheet === 'deleteAccount'} onClose={closeSheet} />
     </View>

@@ -10,7 +10,7 @@ export const NameField = ({ name, label, placeholder, isRequired = false, onBefo
   const validate = (text) => {
     const normalizedText = normalizeName(text)
     if (!normalizedText) return !isRequired || t('profileForm.nameRequired')
-    if ([...normalizedText].length > MAX_NAME_LENGTH) return t('profileForm.nameTooLong', { max: MAX_NAME_LENGTH })
+    if ([...normalizedText].length > MAX_NAME_LENGTH) return t('common.tooLong', { max: MAX_NAME_LENGTH })
     return NAME_PATTERN.test(normalizedText) || t('profileForm.nameInvalid')
   }
 

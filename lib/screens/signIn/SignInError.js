@@ -19,7 +19,7 @@ export const SignInError = ({ error, lockout, isCentered }) => {
 
 export const UnreachableBanner = ({ style }) => {
   const { t } = useTranslation()
-  return <StatusBanner style={style} title={t('signIn.unreachableTitle')} message={t('signIn.unreachableMessage')} />
+  return <StatusBanner style={style} title={t('signIn.unreachableTitle')} message={t('common.offlineHint')} />
 }
 
 export const isFieldError = error => Boolean(error) && !isOfflineError(error) && !isLockoutError(error)

@@ -32,7 +32,7 @@ export const EditDefinitionSheet = ({ profileId, word, isVisible, onClose }) => 
 
   const save = () => {
     const text = definition.replace(/\s+/g, ' ').trim()
-    if (text.length > MAX_DEFINITION_LENGTH) return setError(t('wordList.longDefinition', { max: MAX_DEFINITION_LENGTH }))
+    if (text.length > MAX_DEFINITION_LENGTH) return setError(t('common.tooLong', { max: MAX_DEFINITION_LENGTH }))
     updateWord.mutate({ wordId: word.id, definition: text }, {
       onSuccess: discardDraft,
       onError: (requestError) => setError(getErrorMessage(requestError))
