@@ -5,6 +5,7 @@ from dev.sample_generator.rendering import TextRenderer
 from dev.sample_generator.schemas import BranchParagraph, Scene, ValueParagraph
 from dev.sample_generator.story_path import StoryPath
 from storytrail.generation.types import NodeCandidate, NodeRequest, Premise
+from storytrail.leveling.frequency import exclude_sight_words
 
 MAX_RETRY_NAME_WORD_COUNT = 3
 
@@ -30,7 +31,9 @@ def build_node(request: NodeRequest) -> NodeCandidate:
     premise = Premise(**{field: renderer.expand_variables(text) for field, text in path.plot.premise})
     return NodeCandidate(
         text=renderer.render_paragraphs(
-            templates, request.practice_words + request.required_words, words=words
+            templates,
+            exclude_sight_words(request.practice_words + request.required_words, request.language),
+            words=words,
         ),
         choices=path.get_choice_labels(scene),
         sprite_id=renderer.get_sprite_id(scene.sprite),

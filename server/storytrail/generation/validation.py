@@ -10,6 +10,7 @@ from storytrail.generation.cleanup import clean_body, clean_line
 from storytrail.generation.sprites import SPRITE_IDS
 from storytrail.generation.types import NodeCandidate, NodeRequest, Premise, RejectionReason, ValidatedNode
 from storytrail.leveling.estimate import measure_text
+from storytrail.leveling.frequency import exclude_sight_words
 from storytrail.leveling.tokenization import count_words
 
 MIN_WORD_COUNT = 120
@@ -25,7 +26,8 @@ def validate_node(candidate: NodeCandidate, request: NodeRequest) -> ValidatedNo
     """Return `candidate` as plain text with its measurements, or raise `GenerationRejectedError`."""
     text = clean_body(candidate.text)
     require_condition(count_words(text) > 0, RejectionReason.SCHEMA)
-    ignored_words = (request.hero_name, *request.practice_words, *request.required_words)
+    practice_words = (*request.practice_words, *request.required_words)
+    ignored_words = (request.hero_name, *exclude_sight_words(practice_words, request.language))
     measurement = measure_text(text, request.language, ignored_words)
     node = ValidatedNode(
         text=text,

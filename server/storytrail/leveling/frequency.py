@@ -10,6 +10,7 @@ from storytrail.leveling.matching import fold_text
 from storytrail.leveling.tokenization import get_base_language, split_words
 
 MIN_ZIPF = 3.0
+SIGHT_WORD_MIN_ZIPF = 5.5
 _WORD_PART_SEPARATOR = re.compile(r"['-]")
 
 
@@ -25,6 +26,12 @@ def select_rated_words(words: Iterable[str], ignored_words: Iterable[str] = ()) 
         alternatives = "|".join(re.escape(phrase) for phrase in sorted(phrases, key=len, reverse=True))
         text = re.sub(rf"(?<!\S)(?:\w+')?(?:{alternatives})(?:'s)?(?!\S)", "", text)
     return [key for key in text.split() if not key[0].isdigit()]
+
+
+def exclude_sight_words(words: Iterable[str], language: str) -> list[str]:
+    """Drop words as common as `the`. Ignoring those would make every text measure far harder than it is."""
+    table = load_zipf_table(get_base_language(language))
+    return [word for word in words if table.get(fold_text(word), MIN_ZIPF) < SIGHT_WORD_MIN_ZIPF]
 
 
 def calculate_mean_zipf(rated_words: Sequence[str], language: str) -> float:

@@ -128,3 +128,10 @@ def test_markdown_is_stripped_before_words_are_counted():
 @pytest.mark.parametrize(("sprite_id", "expected"), [("swan", "swan"), ("robot", "dragon")])
 def test_sprite_outside_the_theme_is_replaced(sprite_id, expected):
     assert validate_node(build_candidate(REQUEST, sprite_id=sprite_id), REQUEST).sprite_id == expected
+
+
+def test_sight_words_as_practice_words_leave_the_level_unchanged():
+    candidate = build_candidate(REQUEST)
+    request = build_node_request(practice_words=("the", "and", "a", "to"))
+
+    assert validate_node(candidate, request) == validate_node(candidate, REQUEST)
