@@ -19,12 +19,12 @@ from storytrail.adapters.redis_connection import (
     create_connection_pool,
     raise_if_cancelled,
 )
+from storytrail.core.settings import DEFAULT_QUEUE_NAME
 from storytrail.runtime.context import Context
 from storytrail.runtime.jobs import Job
 
 logger = structlog.get_logger()
 
-DEFAULT_QUEUE_NAME = "storytrail"
 # arq reruns the job of a killed worker 10 s after this timeout.
 JOB_TIMEOUT_SECONDS = 120
 SHUTDOWN_GRACE_SECONDS = 8

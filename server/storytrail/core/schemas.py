@@ -6,7 +6,7 @@ from typing import Annotated
 from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict
 from pydantic.alias_generators import to_camel
 
-from storytrail.core.text import normalize_text
+from storytrail.core.text import normalize_term, normalize_text
 
 _EARLIEST_TIMESTAMP = datetime(1970, 1, 1, tzinfo=UTC)
 _LATEST_TIMESTAMP = datetime(3000, 1, 1, tzinfo=UTC)
@@ -19,6 +19,7 @@ def _check_timestamp_range(timestamp: datetime) -> datetime:
 
 
 NormalizedText = Annotated[str, AfterValidator(normalize_text)]
+NormalizedTerm = Annotated[str, AfterValidator(normalize_term)]
 DeviceTimestamp = Annotated[AwareDatetime, AfterValidator(_check_timestamp_range)]
 
 

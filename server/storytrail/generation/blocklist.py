@@ -6,11 +6,11 @@ from dataclasses import dataclass
 from functools import cache
 from pathlib import Path
 
+from storytrail.core.text import remove_invisible_characters
 from storytrail.leveling.matching import fold_text
 from storytrail.leveling.tokenization import get_base_language
 
 _LIST_DIRECTORY = Path(__file__).parent / "blocklists"
-_INVISIBLE_CHARACTERS = re.compile(r"[\u00ad\u200b-\u200f\u2060\ufeff]")
 # `Er kam.Es war spät` lacks a space; it is not a domain name.
 _PERIOD_WITHOUT_SPACE = re.compile(r"\.(?=(?:Es|De|Me) )")
 _CONTACT_DETAILS = re.compile(
@@ -22,7 +22,7 @@ _CONTACT_DETAILS = re.compile(
     # Phone numbers: international, with an area code, with a trunk prefix, local, unbroken, Spanish.
     | \+\d(?:[ ().-]{0,2}\d){7,}
     | (?:\(\d{2,4}\)\ ?|\b\d{3}[ .-])\d{3,5}[ .-]\d{4}\b
-    | \b0\d(?:[ ./-]?\d){7,}
+    | \b0(?!00)\d(?:[ ./-]?\d){7,}
     | \b(?![12]\d{3}-[12]\d{3})\d{3,5}-\d{4}\b
     | \b\d{9,}
     | \b[6-9]\d\d(?:\ (?!000)\d{3}){2}\b
@@ -40,7 +40,7 @@ class _Blocklist:
 def find_blocked_terms(text: str, language: str) -> list[str]:
     """Return the distinct blocked terms, links and contact details in `text`, case-folded."""
     blocklist = _load_blocklist(get_base_language(language))
-    visible_text = _INVISIBLE_CHARACTERS.sub("", unicodedata.normalize("NFKC", text))
+    visible_text = remove_invisible_characters(unicodedata.normalize("NFKC", text))
     folded_text = fold_text(_PERIOD_WITHOUT_SPACE.sub(". ", visible_text))
     terms = blocklist.terms.findall(blocklist.exceptions.sub("/", folded_text))
     return list(dict.fromkeys([*terms, *_CONTACT_DETAILS.findall(folded_text)]))

@@ -3,16 +3,21 @@
 import re
 import unicodedata
 
+from storytrail.core.text import remove_invisible_characters
 from storytrail.leveling.tokenization import count_words
 
 # A longer line after a `#` is prose, so it loses only the mark.
 _MAX_HEADING_WORD_COUNT = 10
 
-_INVISIBLE_CHARACTERS = re.compile(r"[\x00-\x08\x0e-\x1f\x7f\u00ad\u200b\u200e\u200f\u2060\ufeff]")
+_CONTROL_CHARACTERS = re.compile(r"[\x00-\x08\x0e-\x1f\x7f]")
 _HEADING = re.compile(r"\s*#{1,6}\s")
-_PAGE_LABEL = re.compile(r"[\W_]*(?:page|página|seite)\s+\d+[\W_]*", re.IGNORECASE)
+_PAGE_LABEL = re.compile(
+    r"[\W_]*(?:page|página|seite|chapter|chapitre|capítulo|kapitel)\s+\d+(?:\s*:[^.!?]{1,40}|[\W_]*)",
+    re.IGNORECASE,
+)
 _RULE_OR_FENCE = re.compile(r"\s*(?:[-*_=\s]{3,}|```\w*\s*)")
-_LINE_PREFIX = re.compile(r"^\s*(?:(?:#{1,6}|[-+•]|\d{1,2}[.)])\s+|>\s*)+")
+# A number before another number is a countdown, and a dash with a second one marks dialogue.
+_LINE_PREFIX = re.compile(r"^\s*(?:(?:#{1,6}|[+•]|-(?!.* - )|\d{1,2}[.)](?!\s+\d))\s+|>\s*)+")
 _LINK = re.compile(r"!?\[([^\[\]]*)\]\([^()]*\)")
 _INLINE_MARK = re.compile(r"[*_`]+|~~|</?[a-zA-Z]+\s*/?>|\\(?=\W)")
 _BREAKING_SPACE = re.compile(r"[^\S\u00a0]+")
@@ -21,7 +26,7 @@ _PARAGRAPH_BREAK = re.compile(r"\n\s*\n")
 
 def clean_line(text: str) -> str:
     """Return a title, choice or other short text in NFC, on one line, without Markdown."""
-    text = _INVISIBLE_CHARACTERS.sub("", unicodedata.normalize("NFC", text))
+    text = _CONTROL_CHARACTERS.sub("", unicodedata.normalize("NFC", remove_invisible_characters(text)))
     text = _INLINE_MARK.sub("", _LINK.sub(r"\1", _LINE_PREFIX.sub("", text)))
     # The app's fonts have no narrow no-break space.
     return _BREAKING_SPACE.sub(" ", text.replace("\u202f", "\u00a0")).strip()

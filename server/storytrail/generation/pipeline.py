@@ -11,6 +11,7 @@ from typing import TypeVar
 
 import structlog
 
+from storytrail.core.settings import GENERATION_TIMEOUT_SECONDS
 from storytrail.generation.checks import require_condition
 from storytrail.generation.errors import GenerationError, GenerationRejectedError, GeneratorUnavailableError
 from storytrail.generation.generator import NodeGenerator
@@ -27,9 +28,6 @@ from storytrail.generation.types import (
 )
 from storytrail.generation.validation import list_node_texts, validate_node
 from storytrail.leveling.matching import contains_phrase
-
-# Leaves time to store the result and answer the app within 30 s.
-GENERATION_TIMEOUT_SECONDS = 27.0
 
 RequestT = TypeVar("RequestT", bound=GenerationRequest)
 ResultT = TypeVar("ResultT")

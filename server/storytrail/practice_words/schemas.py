@@ -3,15 +3,15 @@ from uuid import UUID
 from pydantic import Field
 
 from storytrail.core.enums import Language
-from storytrail.core.schemas import ApiModel, NormalizedText
+from storytrail.core.schemas import ApiModel, NormalizedTerm, NormalizedText
 
 
 class PracticeWordCreate(ApiModel):
-    word: NormalizedText
+    word: NormalizedTerm
 
 
 class PracticeWordBatchCreate(ApiModel):
-    words: list[NormalizedText] = Field(max_length=500)
+    words: list[NormalizedTerm] = Field(max_length=500)
 
 
 class PracticeWordUpdate(ApiModel):

@@ -8,7 +8,9 @@ from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from storytrail.core.enums import Language
+from storytrail.leveling.matching import contains_phrase
 from storytrail.practice_words.models import PracticeWord
+from storytrail.profiles.models import Profile
 
 MASTERY_STORY_COUNT = 5
 
@@ -20,6 +22,13 @@ _SELECT_UNMASTERED_WORDS = (
         ~col(PracticeWord.mastered),
     )
     .order_by(col(PracticeWord.times_seen), col(PracticeWord.created_at), col(PracticeWord.folded_word))
+)
+_next_times_seen = col(PracticeWord.times_seen) + 1
+_MARK_WORDS_SEEN = (
+    update(PracticeWord)
+    .where(col(PracticeWord.id).in_(bindparam("word_ids")))
+    .values(times_seen=_next_times_seen, mastered=_next_times_seen >= MASTERY_STORY_COUNT)
+    .execution_options(synchronize_session=False)
 )
 
 
@@ -33,11 +42,11 @@ async def list_unmastered_words(
     return words.all()
 
 
+def contains_profile_name(word: PracticeWord, profile: Profile) -> bool:
+    """Whether word holds the child's or the hero's name, which the model provider must never receive."""
+    return contains_phrase(word.word, profile.name) or contains_phrase(word.word, profile.hero_name)
+
+
 async def mark_words_seen(session: AsyncSession, word_ids: Collection[UUID]) -> None:
-    """Count one more story for each word. The caller does this once per story."""
-    times_seen = col(PracticeWord.times_seen) + 1
-    await session.exec(
-        update(PracticeWord)
-        .where(col(PracticeWord.id).in_(word_ids))
-        .values(times_seen=times_seen, mastered=times_seen >= MASTERY_STORY_COUNT)
-    )
+    """Count one more story for each word. The caller does this once per story, and reloads the words."""
+    await session.exec(_MARK_WORDS_SEEN, params={"word_ids": word_ids})

@@ -21,8 +21,6 @@ from storytrail.runtime.protocols import Event, EventType
 
 MAX_WORD_LENGTH = 30
 MAX_WORDS_PER_PROFILE = 50
-# Keyboards and word processors substitute these for the hyphen.
-_TYPOGRAPHIC_HYPHENS = str.maketrans("\u2010\u2011\u2013", "---")
 
 
 async def list_words(context: Context, *, account_id: UUID, profile_id: UUID) -> Sequence[PracticeWord]:
@@ -52,11 +50,10 @@ async def add_words(
         )
         stored = (await session.exec(select(PracticeWord).where(PracticeWord.profile_id == profile_id))).all()
         for text in texts:
-            word_text = text.translate(_TYPOGRAPHIC_HYPHENS)
             word = PracticeWord(
                 profile_id=profile_id,
-                word=word_text,
-                folded_word=fold_text(word_text),
+                word=text,
+                folded_word=fold_text(text),
                 language=profile.language,
                 created_at=context.clock.now(),
             )

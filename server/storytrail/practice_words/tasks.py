@@ -5,18 +5,18 @@ from uuid import UUID
 import structlog
 from sqlmodel import col, select, update
 
-from storytrail.core.enums import SubscriptionStatus
 from storytrail.generation.errors import GenerationRejectedError, GeneratorUnavailableError
 from storytrail.generation.pipeline import generate_validated_definition
 from storytrail.generation.types import DefinitionRequest
-from storytrail.leveling.matching import contains_phrase
 from storytrail.practice_words.models import PracticeWord
+from storytrail.practice_words.selection import contains_profile_name
 from storytrail.practice_words.service import enqueue_definition, publish_words_change
 from storytrail.profiles.models import Profile
 from storytrail.runtime.context import Context
 from storytrail.runtime.jobs import Job
 from storytrail.subscriptions.entitlement import get_entitlement
 from storytrail.subscriptions.models import Subscription
+from storytrail.subscriptions.rules import ENTITLED_STATUSES
 
 logger = structlog.get_logger()
 
@@ -57,8 +57,7 @@ async def write_definition(context: Context, *, word_id: str) -> None:
 
 
 async def _generate_definition(context: Context, word: PracticeWord, profile: Profile) -> str | None:
-    # The provider never receives the child's name, also when it is a practice word.
-    if contains_phrase(word.word, profile.name) or contains_phrase(word.word, profile.hero_name):
+    if contains_profile_name(word, profile):
         return None
     request = DefinitionRequest(word=word.word, lexile=profile.lexile, language=word.language)
     try:
@@ -78,7 +77,7 @@ async def enqueue_missing_definitions(context: Context) -> None:
             .join(Subscription, col(Subscription.account_id) == Profile.account_id)
             .where(
                 _NEEDS_DEFINITION,
-                col(Subscription.status).in_([SubscriptionStatus.TRIALING, SubscriptionStatus.ACTIVE]),
+                col(Subscription.status).in_(ENTITLED_STATUSES),
             )
             .order_by(col(PracticeWord.created_at).desc())
             .limit(_SWEEP_BATCH_SIZE)

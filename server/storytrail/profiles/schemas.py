@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import AfterValidator, Field
 
 from storytrail.core.enums import HeroPronoun, Language, StoryValue
-from storytrail.core.schemas import ApiModel, NormalizedText
+from storytrail.core.schemas import ApiModel, NormalizedTerm
 from storytrail.leveling.level_change import LEXILE_STEP, MAX_LEXILE, MIN_LEXILE
 from storytrail.profiles.models import Font, TextSize
 
@@ -42,19 +42,19 @@ class ReadingPreferences(ApiModel):
     tts_voice: VoiceIdentifier | None = None
     tts_rate: float | None = Field(default=None, ge=0.5, le=1.5)
     quizzes_on: bool | None = None
-    hero_name: NormalizedText | None = None
+    hero_name: NormalizedTerm | None = None
     hero_pronoun: HeroPronoun | None = None
 
 
 class ProfileCreate(ReadingPreferences):
-    name: NormalizedText
+    name: NormalizedTerm
     avatar: Avatar
     birth_year: int
     language: Language
 
 
 class ProfileUpdate(ReadingPreferences):
-    name: NormalizedText | None = None
+    name: NormalizedTerm | None = None
     avatar: Avatar | None = None
     birth_year: int | None = None
     language: Language | None = None

@@ -18,17 +18,34 @@ INNOCENT_TEXTS = {
         "a chink of light",
         "the pussy cat",
         "a sextant",
+        "hung himself upside down",
+        "took her own life jacket",
     ],
     "es": ["el gato negro", "una concha", "la heroína con un cono", "la zorra y la computadora"],
-    "pt": ["a aranha vai comer", "a heroína viu o veado e o pinto", "o cabelo negro", "a disputa"],
+    "pt": [
+        "a aranha vai comer",
+        "a heroína viu o veado e o pinto",
+        "o cabelo negro",
+        "a disputa",
+        "estripulias",
+    ],
     "de": [
         "Der Bär ist dick",
         "der Schwanz",
         "ein Barsch im Marsch",
         "sechs weniger",
+        "In der Wand zeigten sich Ritzen",
         "auf die Folter spannen",
     ],
-    "fr": ["assécher", "l'héroïne est en retard", "un cul-de-sac", "un baiser", "le violon violet du chien"],
+    "fr": [
+        "assécher",
+        "l'héroïne est en retard",
+        "un cul-de-sac",
+        "un baiser",
+        "un pique-nique",
+        "se pendre aux lianes",
+        "le violon violet du chien",
+    ],
 }
 BLOCKED_TEXTS = {
     "en-GB": [
@@ -41,8 +58,20 @@ BLOCKED_TEXTS = {
         "self-harm",
         "cocaine",
         "beheaded",
+        "Hitler",
     ],
-    "es": ["mierda", "putas", "coño", "maricón", "sexo", "suicidó", "cocaína", "decapitaron", "fuck"],
+    "es": [
+        "mierda",
+        "putas",
+        "coño",
+        "maricón",
+        "sexo",
+        "suicidó",
+        "cocaína",
+        "decapitaron",
+        "voy a matarme",
+        "fuck",
+    ],
     "fr": ["merde", "l'enculé", "connards", "nègre", "sexuelle", "suicidé", "cocaïne", "décapitée"],
     "de": [
         "Scheiße",
@@ -99,7 +128,8 @@ def test_links_and_contact_details_are_blocked(contact):
 
 
 @pytest.mark.parametrize(
-    "text", ["10 9 8 7 6 5 4 3 2 1", "1914-1918", "150 000 000 km", "at 10:30 on 01.05.2020"]
+    "text",
+    ["10 9 8 7 6 5 4 3 2 1", "1914-1918", "1 000 000 000 km", "150 000 000 km", "at 10:30 on 01.05.2020"],
 )
 def test_ordinary_numbers_pass(text):
     assert find_blocked_terms(text, "en-US") == []

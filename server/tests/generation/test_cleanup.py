@@ -10,6 +10,10 @@ from storytrail.generation.cleanup import clean_body, clean_line
         ("**Page 2**\n\nShe _lit_ the `lantern`.", "She lit the lantern."),
         ("One.\nTwo.\r\n\r\n---\n\n> Three.", "One. Two.\n\nThree."),
         ("She saw [the map](map.png) <b>glow</b>.", "She saw the map glow."),
+        ("Page 2: The Gate\nShe ran.", "She ran."),
+        ("**Chapter 2**\nShe ran.", "She ran."),
+        ("10. 9. 8. Liftoff!", "10. 9. 8. Liftoff!"),
+        ("- Olá! - disse Mia.", "- Olá! - disse Mia."),
         ("—Hola —dijo el niño.", "—Hola —dijo el niño."),
     ],
 )

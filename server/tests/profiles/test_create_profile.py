@@ -100,3 +100,8 @@ async def test_defaults_list_each_birth_year_with_its_level(client):
     defaults = (await client.get("/profile-defaults")).json()
 
     assert {"birthYear": 2020, "lexile": 250} in defaults["items"]
+
+
+@pytest.mark.parametrize(("typed", "expected"), [("D´Arcy", "D’Arcy"), ("Mary–Jane", "Mary-Jane")])
+async def test_substitute_punctuation_in_a_name_is_normalized(client, typed, expected):
+    assert (await post_profile(client, name=typed)).json()["name"] == expected
