@@ -43,6 +43,8 @@ def configure_logging(level: int = logging.INFO) -> None:
     )
     logging.basicConfig(handlers=[handler], level=level, force=True)
     logging.getLogger("uvicorn").handlers = [handler]
+    # At INFO, it logs the address of each WebSocket client.
+    logging.getLogger("uvicorn.error").setLevel(logging.WARNING)
     for name in _SILENCED_LOGGERS:
         logging.getLogger(name).setLevel(logging.CRITICAL)
 

@@ -1,6 +1,7 @@
 """Builds generation requests from stored state. No text in them comes from the reader's device."""
 
 import hashlib
+from collections import deque
 from dataclasses import dataclass
 from datetime import datetime
 from functools import cached_property
@@ -15,6 +16,7 @@ from storytrail.generation.types import (
     NodeRequest,
     QuizRequest,
 )
+from storytrail.practice_words.models import PracticeWord
 from storytrail.stories.state import StoryState
 
 
@@ -37,11 +39,12 @@ def build_draft_input(state: StoryState, choice_id: str | None, now: datetime) -
     if state.story.has_ending:
         return DraftInput(state.story.id, None, QuizRequest(**fields))
 
-    required_words = state.new_words[:MAX_REQUIRED_WORDS_PER_NODE]
+    new_words = _rotate_past_missed_words(state)
+    required_words = new_words[:MAX_REQUIRED_WORDS_PER_NODE]
     offered_words = [
         *required_words,
         *(word for word in state.story_words if not word.mastered),
-        *state.new_words[MAX_REQUIRED_WORDS_PER_NODE:],
+        *new_words[MAX_REQUIRED_WORDS_PER_NODE:],
     ][:MAX_PRACTICE_WORDS_PER_REQUEST]
     request = NodeRequest(
         **fields,
@@ -52,6 +55,15 @@ def build_draft_input(state: StoryState, choice_id: str | None, now: datetime) -
         required_words=tuple(sorted(word.word for word in required_words)),
     )
     return DraftInput(state.story.id, choice_id, request)
+
+
+def _rotate_past_missed_words(state: StoryState) -> list[PracticeWord]:
+    """Move words that earlier nodes left out to the end, so that they cannot hold back the rest."""
+    generated_node_count = sum(not node.is_copy for node in state.nodes)
+    missed_count = max(0, generated_node_count * MAX_REQUIRED_WORDS_PER_NODE - len(state.story_words))
+    words = deque(state.new_words)
+    words.rotate(-missed_count)
+    return list(words)
 
 
 def _collect_story_fields(state: StoryState, choice_id: str | None, now: datetime) -> dict[str, Any]:

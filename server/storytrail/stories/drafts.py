@@ -20,6 +20,8 @@ from storytrail.stories.models import DraftStatus
 # A reader waits for a draft until it has run this long, which leaves time to generate it again.
 READER_TAKEOVER_AGE = timedelta(seconds=12)
 POLL_INTERVAL_SECONDS = 0.05
+# Longer, because every on-demand generation polls at this interval.
+READY_POLL_INTERVAL_SECONDS = 1.0
 
 
 async def find_draft_content(session: AsyncSession, draft_input: DraftInput) -> dict[str, Any] | None:
@@ -71,10 +73,28 @@ async def generate_or_await_draft(context: Context, draft_input: DraftInput, *, 
     loop = asyncio.get_running_loop()
     async with _limit_concurrency(context.on_demand_semaphore, deadline):
         if await claim_drafts(context, [draft_input], takeover_age=READER_TAKEOVER_AGE):
-            await generate_draft(context, draft_input, timeout_seconds=deadline - loop.time())
+            await _generate_unless_ready(context, draft_input, timeout_seconds=deadline - loop.time())
             return
     while loop.time() < deadline and await _is_draft_running(context, draft_input):  # noqa: ASYNC110
         await asyncio.sleep(POLL_INTERVAL_SECONDS)
+
+
+async def _generate_unless_ready(
+    context: Context, draft_input: DraftInput, *, timeout_seconds: float
+) -> None:
+    """Generate the draft, but stop if the process from which it was taken over finishes it first."""
+    generation = asyncio.create_task(generate_draft(context, draft_input, timeout_seconds=timeout_seconds))
+    try:
+        while True:
+            await asyncio.wait([generation], timeout=READY_POLL_INTERVAL_SECONDS)
+            if generation.done():
+                return generation.result()
+            async with context.database.read() as session:
+                if await find_draft_content(session, draft_input) is not None:
+                    return None
+    finally:
+        generation.cancel()
+        await asyncio.gather(generation, return_exceptions=True)
 
 
 @asynccontextmanager

@@ -10,7 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from storytrail.generation.types import Premise
 from storytrail.practice_words.models import PracticeWord
-from storytrail.practice_words.selection import list_unmastered_words
+from storytrail.practice_words.selection import contains_profile_name, list_unmastered_words
 from storytrail.profiles.access import get_owned_profile
 from storytrail.profiles.models import Profile
 from storytrail.stories.access import get_owned_story
@@ -52,7 +52,8 @@ async def list_story_words(session: AsyncSession, story_id: UUID) -> Sequence[Pr
 
 
 async def load_story_state(session: AsyncSession, profile: Profile, story: Story) -> StoryState:
-    words = await list_unmastered_words(session, profile_id=profile.id, language=story.language)
+    unmastered_words = await list_unmastered_words(session, profile_id=profile.id, language=story.language)
+    words = [word for word in unmastered_words if not contains_profile_name(word, profile)]
     if story.node_count == 0:
         return StoryState(profile, story, (), (), words, await _list_recent_premises(session, profile.id))
     story_words = await list_story_words(session, story.id)

@@ -111,6 +111,24 @@ async def test_slow_draft_is_awaited_for_a_bounded_time(
     assert len(generator.node_requests) == 4
 
 
+async def test_slow_draft_that_finishes_after_the_takeover_is_served(
+    client, context, clock, generator, monkeypatch, story_id
+):
+    monkeypatch.setattr(drafts, "READY_POLL_INTERVAL_SECONDS", 0.01)
+    release_job = generator.block()
+    job = asyncio.create_task(prepare_drafts(context, story_id))
+    await generator.wait_for_calls(1 + 3)
+    clock.advance(seconds=12)
+    generator.block()
+    request = asyncio.create_task(post_node(client, story_id, 1, "a"))
+    await generator.wait_for_calls(1 + 3 + 1)
+
+    release_job.set()
+    await job
+
+    assert get_json(await asyncio.wait_for(request, 10))["index"] == 1
+
+
 async def test_failed_draft_leaves_the_story_intact_and_is_generated_on_demand(
     client, context, generator, story_id
 ):

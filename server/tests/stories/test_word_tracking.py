@@ -129,3 +129,22 @@ def test_phrase_takes_precedence_over_a_word_inside_it():
         (words[2].id, 0, 9),
         (words[0].id, 13, 16),
     ]
+
+
+async def test_words_that_the_generator_omits_do_not_hold_back_the_rest(client, factory, generator, profile):
+    for word in WORDS[:3]:
+        await factory.create_word(profile, word)
+    generator.omitted_words = {"acorn", "beacon"}
+
+    await read_story(client, profile, node_count=2)
+
+    assert await get_counts(factory) == {"acorn": 0, "beacon": 0, "canyon": 1}
+
+
+async def test_childs_name_as_a_practice_word_is_not_sent(client, factory, generator, account):
+    profile = await factory.create_profile(account, name="Maya", hero_name="Captain Zoom")
+    await factory.create_word(profile, "Maya")
+
+    await read_story(client, profile)
+
+    assert "Maya" not in generator.node_requests[0].model_dump_json()
