@@ -42,7 +42,7 @@ export const QuizQuestions = ({ story, profile }) => {
   const question = questions[questionIndex]
   const answer = answers[questionIndex]
   const isLast = questionIndex === lastIndex
-  const { scrollRef, scrollProps, onOptionLayout } = useRevealOption(answer !== undefined)
+  const { scrollRef, scrollProps, recordOptionLayout } = useRevealOption(question.correctIndex, answer)
 
   const submitAnswer = optionIndex => {
     if (answeredIndexRef.current === questionIndex) return
@@ -84,7 +84,7 @@ export const QuizQuestions = ({ story, profile }) => {
         storyStyle={storyStyle}
       />
       {question.options.map((option, index) => (
-        <View key={index} onLayout={index === question.correctIndex ? onOptionLayout : undefined}>
+        <View key={index} onLayout={({ nativeEvent }) => recordOptionLayout(index, nativeEvent.layout)}>
           <AnswerOption
             label={option}
             disabled={answer !== undefined || questionIndex !== enabledIndex}
