@@ -9,6 +9,13 @@ function connect () {
   return { sockets, disconnect, ...handlers }
 }
 
+function measureReconnectDelay (socket) {
+  const closedAt = Date.now()
+  socket.onclose({ code: 1006 })
+  jest.advanceTimersToNextTimer()
+  return Date.now() - closedAt
+}
+
 beforeEach(() => jest.useFakeTimers())
 afterEach(() => {
   jest.useRealTimers()
@@ -38,14 +45,22 @@ test('doubles the delay between attempts, up to a minute', () => {
   jest.spyOn(Math, 'random').mockReturnValue(1)
   const { sockets } = connect()
 
-  const delays = Array.from({ length: 8 }, () => {
-    const closedAt = Date.now()
-    sockets.at(-1).onclose({ code: 1006 })
-    jest.advanceTimersToNextTimer()
-    return Date.now() - closedAt
-  })
+  const delays = Array.from({ length: 8 }, () => measureReconnectDelay(sockets.at(-1)))
 
   expect(delays).toEqual([1000, 2000, 4000, 8000, 16_000, 32_000, 60_000, 60_000])
+})
+
+test.each([[0, 8000], [60_000, 1000]])('after connections that last %i ms, the fourth delay is %i ms', (durationMs, expectedDelay) => {
+  jest.spyOn(Math, 'random').mockReturnValue(1)
+  const { sockets } = connect()
+
+  const delays = Array.from({ length: 4 }, () => {
+    sockets.at(-1).emit({ type: 'ready' })
+    jest.advanceTimersByTime(durationMs)
+    return measureReconnectDelay(sockets.at(-1))
+  })
+
+  expect(delays.at(-1)).toBe(expectedDelay)
 })
 
 test('reports a gap after a reconnection, but not after the first connection', () => {

@@ -55,6 +55,15 @@ test('an unreadable token leads to a signed-out session', async () => {
   expect(manager.getSession()).toMatchObject({ accountId: null })
 })
 
+test('a launch without a token removes names and story text that an interrupted sign-out left', async () => {
+  const { services } = await restoreSessionWithData()
+  await services.tokenStorage.clear()
+
+  await createSessionManager(services).restore()
+
+  expect(await readStoredText()).not.toContain(profile.name)
+})
+
 test('sign-out clears the token and all data, including writes of screens that unmount afterwards', async () => {
   const { services, manager, session } = await restoreSessionWithData()
 

@@ -8,4 +8,4 @@ export {
 export { useLevelChanges, useProgress } from './progress'
 export { useCreateStory, useGenerateNode, useGenerateQuiz, useReadAgain, useStory, useStoryWrites, useUnreportStory } from './stories'
 export { useEntitlement, useManageSubscription, useProducts, usePurchasePlan, useRestorePurchases } from './subscription'
-export { useAddWord, useAddWords, useDeleteWord, useUpdateWord, useWords } from './words'
+export { useAddWords, useDeleteWord, useUpdateWord, useWords } from './words'

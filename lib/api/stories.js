@@ -23,14 +23,19 @@ export function useStoryWrites () {
   return useSessionContext().storyWrites
 }
 
+function addStoryToLibrary (queryClient, story) {
+  putStoryInLibrary(queryClient, story)
+  // A story enters its profile's `storyCount` with its first node.
+  if (story.nodeCount === 1) invalidateKeys(queryClient, queryKeys.profiles)
+}
+
 function useNewStoryMutation (sendRequest) {
   const { api, queryClient } = useSessionContext()
   return useMutation({
     mutationFn: variables => sendRequest(api, variables),
     onSuccess (story) {
       queryClient.setQueryData(queryKeys.story(story.id), story)
-      putStoryInLibrary(queryClient, story)
-      invalidateKeys(queryClient, queryKeys.profiles)
+      addStoryToLibrary(queryClient, story)
     }
   })
 }
@@ -68,7 +73,7 @@ export function useGenerateNode () {
   const session = useSessionContext()
   return useMutation({
     mutationFn: variables => generateNode(session, variables),
-    onSuccess: story => putStoryInLibrary(session.queryClient, story),
+    onSuccess: story => addStoryToLibrary(session.queryClient, story),
     onError (error) {
       // The server marked the story as failed.
       if (error.status >= 500) invalidateKeys(session.queryClient, queryKeys.stories())

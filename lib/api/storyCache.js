@@ -1,15 +1,24 @@
+import { invalidateKeys } from './queryClient'
 import { queryKeys } from './queryKeys'
 
 function summarizeStory ({ nodes, practiceWords, quiz, sessions, heroName, ...summary }) {
   return { ...summary, currentSpriteId: nodes[summary.currentNodeIndex]?.spriteId ?? summary.currentSpriteId }
 }
 
+/** Updates cached data but not its age, since a local change says nothing about changes on other devices. */
+function patchQueryData (queryClient, queryKey, update) {
+  const state = queryClient.getQueryState(queryKey)
+  return state?.data && queryClient.setQueryData(queryKey, update, { updatedAt: state.isInvalidated ? 0 : state.dataUpdatedAt })
+}
+
 function updateLibraryPages (queryClient, profileId, updateItems) {
   const queryKey = queryKeys.stories(profileId, 'library')
-  queryClient.setQueryData(queryKey, library => library && {
+  patchQueryData(queryClient, queryKey, library => ({
     ...library,
     pages: library.pages.map((page, pageIndex) => ({ ...page, items: updateItems(page.items, pageIndex) }))
-  })
+  }))
+  // A refetch in progress may hold pages that were read before this change.
+  if (queryClient.isFetching({ queryKey })) queryClient.cancelQueries({ queryKey }).then(() => invalidateKeys(queryClient, queryKey))
 }
 
 /** Puts the summary of `story` in its profile's cached Library, which is sorted when read. */
@@ -22,7 +31,7 @@ export function putStoryInLibrary (queryClient, story) {
 
 /** Applies `update` to the cached story and its Library summary, or to the summary alone if the story is not cached. */
 export function updateCachedStory (queryClient, { profileId, storyId }, update) {
-  const story = queryClient.setQueryData(queryKeys.story(storyId), cached => cached && update(cached))
+  const story = patchQueryData(queryClient, queryKeys.story(storyId), update)
   if (story) putStoryInLibrary(queryClient, story)
   else updateLibraryPages(queryClient, profileId, items => items.map(item => item.id === storyId ? update(item) : item))
 }

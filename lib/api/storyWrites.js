@@ -2,6 +2,14 @@ import { invalidateKeys } from './queryClient'
 import { queryKeys } from './queryKeys'
 import { updateCachedStory } from './storyCache'
 
+const isBefore = (timestamp, otherTimestamp) => Date.parse(timestamp) < Date.parse(otherTimestamp)
+const getTimestamp = () => new Date().toISOString()
+
+/** As on the server, the position with the latest reading time wins. */
+function applyPosition (story, { nodeIndex, readAt }) {
+  return isBefore(readAt, story.lastReadAt) ? story : { ...story, currentNodeIndex: nodeIndex, lastReadAt: readAt }
+}
+
 function applyQuizAnswers (story, { answers: newAnswers }) {
   if (!story.quiz) return story
   // As on the server, a stored answer never changes.
@@ -25,7 +33,7 @@ function applyReadingSession (story, { id, wordsRead, activeSeconds, listenedWor
  */
 const WRITE_TYPES = {
   position: {
-    apply: (story, { nodeIndex, readAt }) => ({ ...story, currentNodeIndex: nodeIndex, lastReadAt: readAt }),
+    apply: applyPosition,
     send: (api, storyId, body) => api.put('/stories/{story_id}/position', { path: { story_id: storyId }, body }),
     getStaleKeys: () => []
   },
@@ -75,16 +83,18 @@ export function createStoryWrites ({ queryClient, outbox }) {
     updateCachedStory(queryClient, entry, story => applyWrites(story, [entry]))
     return outbox.enqueue(entry)
   }
-  const getTimestamp = () => new Date().toISOString()
+  const getCachedStory = ({ storyId }) => queryClient.getQueryData(queryKeys.story(storyId))
 
   return {
-    savePosition: ({ nodeIndex, ...ids }) => enqueueWrite('position', ids, { nodeIndex, readAt: getTimestamp() }),
+    savePosition ({ nodeIndex, ...ids }) {
+      // A slow device clock must not date this position before the one that it replaces.
+      const lastReadAt = getCachedStory(ids)?.lastReadAt
+      const now = getTimestamp()
+      return enqueueWrite('position', ids, { nodeIndex, readAt: isBefore(now, lastReadAt) ? lastReadAt : now })
+    },
     saveReadingSession: ({ profileId, storyId, ...session }) => enqueueWrite('readingSession', { profileId, storyId }, session),
     saveQuizAnswers: ({ answers, ...ids }) => enqueueWrite('quizAnswers', ids, { answers }),
-    completeStory (ids) {
-      const completedAt = queryClient.getQueryData(queryKeys.story(ids.storyId))?.completedAt ?? getTimestamp()
-      return enqueueWrite('completion', ids, { completedAt })
-    },
+    completeStory: ids => enqueueWrite('completion', ids, { completedAt: getCachedStory(ids)?.completedAt ?? getTimestamp() }),
     reportStory: ids => enqueueWrite('report', ids, { reportedAt: getTimestamp() })
   }
 }

@@ -26,13 +26,6 @@ function useWordMutation (profileId, { sendRequest, updateWords }) {
   })
 }
 
-export function useAddWord (profileId) {
-  return useWordMutation(profileId, {
-    sendRequest: (api, word) => api.post('/profiles/{profile_id}/words', { path: { profile_id: profileId }, body: { word } }),
-    updateWords: (words, added) => prependWords(words, [added])
-  })
-}
-
 export function useAddWords (profileId) {
   return useWordMutation(profileId, {
     sendRequest: (api, words) => api.post('/profiles/{profile_id}/words/batch', { path: { profile_id: profileId }, body: { words } }),

@@ -53,10 +53,9 @@ export function createSubscriptionService ({ api, accountId, billingStore, openU
     return products
   }
 
-  async function confirmPurchase (plan, storePurchase) {
-    const deadline = Date.now() + POLL_TIMEOUT_MS
+  async function pollEntitlement (plan, storePurchase, signal) {
     let isDelivered = false
-    while (true) {
+    while (!signal.aborted) {
       try {
         if (!isDelivered) await deliverPurchase(storePurchase)
         isDelivered = true
@@ -65,9 +64,16 @@ export function createSubscriptionService ({ api, accountId, billingStore, openU
       } catch (error) {
         if (isRefusal(error)) throw error
       }
-      if (Date.now() >= deadline) return { outcome: 'unconfirmed' }
       await wait(POLL_INTERVAL_MS)
     }
+  }
+
+  /** Settles within `POLL_TIMEOUT_MS`, even if a request is still unanswered. */
+  function confirmPurchase (plan, storePurchase) {
+    const controller = new AbortController()
+    const timer = setTimeout(() => controller.abort(), POLL_TIMEOUT_MS)
+    const timeout = new Promise(resolve => controller.signal.addEventListener('abort', () => resolve({ outcome: 'unconfirmed' })))
+    return Promise.race([timeout, pollEntitlement(plan, storePurchase, controller.signal)]).finally(() => clearTimeout(timer))
   }
 
   /** Resolves with the outcome `entitled`, `unconfirmed`, `pending` or `cancelled`; rejects when refused. */

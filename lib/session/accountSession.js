@@ -5,7 +5,7 @@ import { createSubscriptionService } from '../services/subscriptionService'
 import { createAccountStorage } from '../storage/accountStorage'
 import { loadLocalStore } from '../storage/localStore'
 import { loadOutbox } from '../storage/outbox'
-import { loadPersistentCache } from '../storage/persistentCache'
+import { clearPersistentCache, loadPersistentCache } from '../storage/persistentCache'
 
 /**
  * Loads one account's data from the device, with no network request. Every sign-in gets new objects,
@@ -21,7 +21,7 @@ export async function loadAccountSession (services, { token, accountId }, { onUn
     onSettled: (entry, result) => invalidateAfterWrite(queryClient, entry, result)
   })
   const hasUnsentWrites = storyId => outbox.getEntries().some(entry => entry.storyId === storyId)
-  const [localStore, cache] = await Promise.all([loadLocalStore(storage), loadPersistentCache({ storage, queryClient, hasUnsentWrites })])
+  const [localStore, stopPersisting] = await Promise.all([loadLocalStore(storage), loadPersistentCache({ storage, queryClient, hasUnsentWrites })])
 
   return {
     accountId,
@@ -35,8 +35,8 @@ export async function loadAccountSession (services, { token, accountId }, { onUn
     /** Removes the cache from the device, and the outbox and local state too unless `keepsUnsentData`. */
     close ({ keepsUnsentData }) {
       outbox.stop()
-      cache.stop()
-      return keepsUnsentData ? cache.clear() : storage.destroy()
+      stopPersisting()
+      return keepsUnsentData ? clearPersistentCache() : storage.destroy()
     }
   }
 }

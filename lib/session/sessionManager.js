@@ -4,6 +4,7 @@ import { getProfilesQuery } from '../api/profiles'
 import { createQueryClient } from '../api/queryClient'
 import { getEntitlementQuery } from '../api/subscription'
 import { removeOtherAccounts } from '../storage/accountStorage'
+import { clearPersistentCache } from '../storage/persistentCache'
 import { createObservable } from '../utils/observable'
 import { loadAccountSession } from './accountSession'
 
@@ -54,6 +55,8 @@ export function createSessionManager (services) {
   async function restore () {
     // Android cannot decrypt a token that was restored from a backup.
     const credentials = await tokenStorage.load().catch(() => null)
+    // The app may have been killed between removing the token and removing the cache.
+    if (!credentials) await clearPersistentCache()
     currentSession.set(credentials
       ? await createSignedInSession(credentials, { isNewSignIn: false })
       : createSignedOutSession({ isExpired: false }))

@@ -14,7 +14,12 @@ async function removeKeys (shouldRemove) {
   if (keys.length > 0) await AsyncStorage.multiRemove(keys)
 }
 
-/** Removes the data of every account except `accountId`; with null, of every account. */
+/** Removes the keys under `prefix` of every account. */
+export function removeFromAllAccounts (prefix) {
+  return attempt(removeKeys(key => key.startsWith(ROOT_PREFIX) && key.split('/').slice(2).join('/').startsWith(prefix)))
+}
+
+/** Removes the data of every account except `accountId`. */
 export function removeOtherAccounts (accountId) {
   return attempt(removeKeys(key => key.startsWith(ROOT_PREFIX) && !key.startsWith(getAccountPrefix(accountId))))
 }
@@ -48,11 +53,10 @@ export function createAccountStorage (accountId) {
     /** Resolves with whether the value was stored. */
     write: async (key, value) => isWritable && attempt(AsyncStorage.setItem(accountPrefix + key, JSON.stringify(value))),
     remove,
-    removeAll: prefix => attempt(removeKeys(key => key.startsWith(accountPrefix + prefix))),
     /** Removes everything and ignores later writes, such as those of screens that unmount after sign-out. */
     destroy () {
       isWritable = false
-      return removeOtherAccounts(null)
+      return removeFromAllAccounts('')
     }
   }
 }

@@ -1,4 +1,5 @@
 import { isStoryKey, queryKeys } from '../api/queryKeys'
+import { removeFromAllAccounts } from './accountStorage'
 
 /** Increase when a cached response changes shape. Entries of other versions are discarded at launch. */
 const CACHE_VERSION = 1
@@ -25,8 +26,11 @@ function compareEvictionOrder (first, second) {
   return Number(!first.data.completedAt) - Number(!second.data.completedAt) || first.savedAt - second.savedAt
 }
 
+export const clearPersistentCache = () => removeFromAllAccounts(PREFIX)
+
 /**
- * Restores `queryClient` from `storage` and keeps `storage` current, with one key per query.
+ * Restores `queryClient` from `storage` and keeps `storage` current, with one key per query. Resolves with a function
+ * that stops doing so.
  *
  * @param {object} options
  * @param {(storyId: string) => boolean} options.hasUnsentWrites Such a story is never evicted, and neither is an open one.
@@ -77,11 +81,9 @@ export async function loadPersistentCache ({ storage, queryClient, hasUnsentWrit
     }
   }
 
-  const stop = queryCache.subscribe(({ type, action, query }) => {
+  return queryCache.subscribe(({ type, action, query }) => {
     if (!PERSISTED_ROOTS.includes(query.queryKey[0])) return
     if (type === 'updated' && action.type === 'success') saveQuery(query)
     if (type === 'removed' && entries.delete(getStorageKey(query.queryKey))) storage.remove(getStorageKey(query.queryKey))
   })
-
-  return { stop, clear: () => storage.removeAll(PREFIX) }
 }
