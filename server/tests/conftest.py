@@ -2,7 +2,6 @@ import httpx
 import pytest
 from sqlalchemy import text
 from sqlmodel import SQLModel
-from tests.support.fake_generator import FakeNodeGenerator
 
 from dev.database import open_temporary_database
 from storytrail.app import create_api
@@ -12,6 +11,7 @@ from storytrail.core.settings import DatabaseSettings, Settings
 from storytrail.runtime.context import Adapters, Context
 from tests.support.account_fakes import FakeFileStorage, FakeMailer, FakePurchaseVerifier
 from tests.support.factories import Factory
+from tests.support.fake_generator import FakeNodeGenerator
 from tests.support.runtime_fakes import FakeClock, FakeEventBus, FakeJobQueue
 
 

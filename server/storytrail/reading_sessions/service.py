@@ -4,6 +4,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col
 
 from storytrail.core.errors import ApiError, NotFoundError
+from storytrail.profiles.access import get_owned_profile
 from storytrail.reading_sessions.models import ReadingSession
 from storytrail.reading_sessions.schemas import ReadingSessionSave
 from storytrail.runtime.context import Context
@@ -35,11 +36,15 @@ async def save_reading_session(
     ended_at = min(fields.ended_at, context.clock.now())
 
     async with context.database.begin() as session:
-        story = await get_owned_story(session, account_id=account_id, story_id=fields.story_id)
+        profile_id = (
+            await get_owned_story(session, account_id=account_id, story_id=fields.story_id)
+        ).profile_id
+        # The lock keeps the profile from being deleted before the insert.
+        await get_owned_profile(session, account_id=account_id, profile_id=profile_id, for_update=True)
         record = ReadingSession(
             id=session_id,
-            profile_id=story.profile_id,
-            story_id=story.id,
+            profile_id=profile_id,
+            story_id=fields.story_id,
             started_at=min(fields.started_at, ended_at),
             ended_at=ended_at,
             words_read=fields.words_read,
@@ -53,10 +58,10 @@ async def save_reading_session(
             insert(ReadingSession)
             .values(values)
             .on_conflict_do_update(
-                index_elements=["id"], set_=values, where=col(ReadingSession.story_id) == story.id
+                index_elements=["id"], set_=values, where=col(ReadingSession.story_id) == fields.story_id
             )
             .returning(col(ReadingSession.id))
         )
     if saved_id is None:
-        raise NotFoundError(f"reading session {session_id} does not exist for story {story.id}")
+        raise NotFoundError(f"reading session {session_id} does not exist for story {fields.story_id}")
     return record

@@ -1,8 +1,10 @@
+import asyncio
 from uuid import uuid4
 
 import pytest
 
 from storytrail.reading_sessions.models import ReadingSession
+from tests.support.sql_statements import wait_for_lock_contention
 
 
 @pytest.fixture
@@ -64,3 +66,13 @@ async def test_session_of_another_account_cannot_be_replaced(put_session, factor
     other_session = await factory.create_reading_session(await factory.create_story(other_profile))
 
     assert (await put_session(other_session.id)).status_code == 404
+
+
+async def test_session_of_a_profile_that_is_being_deleted_is_not_found(put_session, context, profile):
+    async with context.database.begin() as session:
+        await session.delete(profile)
+        await session.flush()
+        request = asyncio.create_task(put_session())
+        await wait_for_lock_contention(context.database)
+
+    assert (await request).status_code == 404

@@ -3,13 +3,12 @@
 import asyncio
 
 import pytest
-from sqlalchemy import text
 
 from storytrail.stories import nodes
 from storytrail.stories.drafts import delete_drafts
 from storytrail.stories.models import NodeDraft, StoryNode
 from storytrail.stories.tasks import prepare_drafts
-from tests.support.processes import wait_until
+from tests.support.sql_statements import wait_for_lock_contention
 from tests.support.story_requests import (
     get_error,
     get_json,
@@ -136,16 +135,9 @@ async def test_job_that_waits_for_a_promotion_neither_deadlocks_nor_drafts_the_d
 ):
     jobs = []
 
-    async def is_job_waiting_for_lock():
-        statement = text(
-            "SELECT 1 FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
-        )
-        async with context.database.read() as session:
-            return await session.scalar(statement)
-
     async def start_job_and_delete_drafts(session, locked_story_id):
         jobs.append(asyncio.create_task(prepare_drafts(context, story_id)))
-        await wait_until(is_job_waiting_for_lock)
+        await wait_for_lock_contention(context.database)
         await delete_drafts(session, locked_story_id)
 
     monkeypatch.setattr(nodes, "delete_drafts", start_job_and_delete_drafts)
