@@ -12,7 +12,6 @@ from storytrail.auth.router import router as auth_router
 from storytrail.completion.router import router as completion_router
 from storytrail.core.database import Database
 from storytrail.core.error_handlers import add_error_handlers
-from storytrail.core.garbage_collection import freeze_startup_objects
 from storytrail.core.logging import RequestLogMiddleware
 from storytrail.core.schemas import ErrorResponse
 from storytrail.core.settings import Settings
@@ -25,6 +24,7 @@ from storytrail.progress.router import router as progress_router
 from storytrail.quizzes.router import router as quizzes_router
 from storytrail.reading_sessions.router import router as reading_sessions_router
 from storytrail.runtime.context import Adapters, Context
+from storytrail.runtime.startup import warm_up_process
 from storytrail.stories.router import router as stories_router
 from storytrail.subscriptions.router import router as subscriptions_router
 
@@ -75,6 +75,6 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
 
 @asynccontextmanager
 async def _run_lifespan(app: FastAPI) -> AsyncIterator[None]:
-    freeze_startup_objects()
+    warm_up_process()
     yield
     await app.state.context.close()

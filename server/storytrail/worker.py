@@ -5,16 +5,16 @@ import asyncio
 from storytrail.adapters.arq_job_queue import run_worker
 from storytrail.adapters.production import create_production_adapters
 from storytrail.core.database import Database
-from storytrail.core.garbage_collection import freeze_startup_objects
 from storytrail.core.logging import configure_logging
 from storytrail.core.settings import Settings
 from storytrail.jobs import JOBS
 from storytrail.runtime.context import Adapters, Context
+from storytrail.runtime.startup import warm_up_process
 
 
 async def serve_jobs(settings: Settings, adapters: Adapters) -> None:
     context = Context(settings, adapters, Database(settings))
-    freeze_startup_objects()
+    warm_up_process()
     try:
         await run_worker(context, JOBS, queue_name=settings.job_queue_name)
     finally:

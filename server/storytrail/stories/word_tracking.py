@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import insert, literal
+from sqlalchemy import Uuid, bindparam, insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -13,6 +13,18 @@ from storytrail.stories.models import StoryPracticeWord
 from storytrail.stories.schemas import PracticeWordSpan
 from storytrail.stories.state import StoryState, list_story_words
 
+_LINK_WORDS = (
+    insert(StoryPracticeWord)
+    .from_select(
+        ["story_id", "practice_word_id"],
+        select(bindparam("linked_story_id", type_=Uuid), PracticeWord.id).where(
+            col(PracticeWord.id).in_(bindparam("word_ids"))
+        ),
+    )
+    # The parameters are the statement's own, not rows for the ORM to insert.
+    .execution_options(dml_strategy="raw")
+)
+
 
 async def record_seen_words(session: AsyncSession, state: StoryState, text: str) -> Sequence[PracticeWord]:
     """Count the words that `text` brings into the story, and return all of the story's words."""
@@ -21,8 +33,7 @@ async def record_seen_words(session: AsyncSession, state: StoryState, text: str)
         return state.story_words
     # The update locks the words, and the insert skips any that was deleted before it.
     await mark_words_seen(session, word_ids)
-    links = select(literal(state.story.id), PracticeWord.id).where(col(PracticeWord.id).in_(word_ids))
-    await session.exec(insert(StoryPracticeWord).from_select(["story_id", "practice_word_id"], links))
+    await session.exec(_LINK_WORDS, params={"linked_story_id": state.story.id, "word_ids": word_ids})
     return await list_story_words(session, state.story.id)
 
 
