@@ -87,7 +87,7 @@ test('the socket closes in the background, and the app catches up in the foregro
   server.setRoutes(LIBRARY_ROUTES)
   await changeAppState('active')
 
-  await expectHeading("Who's reading?")
+  await expectHeading('Who’s reading?')
   expect(server.sockets.map(({ isClosed }) => isClosed)).toEqual([true, false])
 })
 
@@ -111,7 +111,7 @@ test('cancelling the gate leaves the adult side', async () => {
   await renderApp({ routes: LIBRARY_ROUTES })
   await press('Grown-ups')
   await press('Close')
-  await expectHeading("Who's reading?")
+  await expectHeading('Who’s reading?')
 })
 
 test('a rendering error shows a screen from which the app can be tried again', async () => {

@@ -72,7 +72,7 @@ describe('stories', () => {
     const { server } = await renderLibrary([buildFinished()])
     await findButton('The Lost Comet, finished')
     await act(() => server.setOnline(false))
-    expect(screen.getByRole('alert')).toHaveTextContent(/You're offline/)
+    expect(screen.getByRole('alert')).toHaveTextContent(/You’re offline/)
     expect(getCoverLabels()).toEqual(['The Lost Comet, finished'])
   })
 })

@@ -56,7 +56,7 @@ describe('offer', () => {
   test('loads the prices again after the store was unavailable', async () => {
     const getOffers = createMockBillingStore().getOffers.mockRejectedValueOnce(new ApiError('store_unavailable'))
     await renderPaywall({ store: { getOffers } })
-    await expectText(/The store can't be reached/)
+    await expectText(/The store can’t be reached/)
 
     await press('Try again')
 
@@ -116,7 +116,7 @@ describe('checkout', () => {
 
     await press('Start free trial')
 
-    await expectText(/didn't accept the payment/)
+    await expectText(/didn’t accept the payment/)
     expect(server.getRequests('POST /purchases')).toEqual([])
   })
 

@@ -49,7 +49,7 @@ describe('email step', () => {
   it('keeps the address when the server is unreachable', async () => {
     await renderSignIn({ isOnline: false })
     submitEmail(EMAIL)
-    expect(await screen.findByRole('alert')).toHaveTextContent(/can't reach Storytrail/)
+    expect(await screen.findByRole('alert')).toHaveTextContent(/can’t reach Storytrail/)
     expect(getEmailInput()).toHaveDisplayValue(EMAIL)
   })
 
@@ -94,7 +94,7 @@ describe('code step', () => {
     const { server } = await renderCodeStep()
     await act(() => server.setOnline(false))
     submitCode('123456')
-    await screen.findByText("We can't reach Storytrail")
+    await screen.findByText('We can’t reach Storytrail')
     expect(getCodeInput()).toHaveDisplayValue('123456')
   })
 

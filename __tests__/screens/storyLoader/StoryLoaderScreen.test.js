@@ -50,7 +50,7 @@ it('shows the offline message without a connection', async () => {
 })
 
 it.each([
-  [429, 'story_limit_reached', "That's a lot of stories for one day!"],
+  [429, 'story_limit_reached', 'That’s a lot of stories for one day!'],
   [402, 'profile_not_in_plan', 'Ask a grown-up']
 ])('explains %i %s and offers no retry', async (status, code, heading) => {
   await renderLoader({ routes: { [CREATE_ROUTE]: replyError(status, code) } })
