@@ -1,18 +1,13 @@
-import Constants from 'expo-constants'
 import { createDeviceServices } from '../lib/services/deviceServices'
 import { createFakeBillingStore } from './fakeBillingStore'
 import { createDevSpeechEngine } from './speechEngine'
 
 const API_PORT = process.env.EXPO_PUBLIC_API_PORT ?? '8000'
+// The API runs on the machine that serves the bundle. On a phone, @expo/metro-runtime sets `location` to Metro's address.
+const API_URL = `http://${window.location.hostname}:${API_PORT}`
 const CREDENTIALS_KEY = 'storytrail.credentials'
 
 export const isBrowser = typeof document !== 'undefined'
-
-/** The API runs on the machine that serves the bundle. */
-function getApiUrl () {
-  const hostname = isBrowser ? window.location.hostname : new URL(`http://${Constants.expoConfig.hostUri}`).hostname
-  return `http://${hostname}:${API_PORT}`
-}
 
 /** Stand-ins for what the browser preview lacks. */
 function createBrowserServices () {
@@ -29,7 +24,7 @@ function createBrowserServices () {
 }
 
 export function createDevServices () {
-  const services = { ...createDeviceServices({ apiUrl: getApiUrl() }), ...(isBrowser && createBrowserServices()) }
+  const services = { ...createDeviceServices({ apiUrl: API_URL }), ...(isBrowser && createBrowserServices()) }
   const billingStore = createFakeBillingStore(services)
 
   async function fetchUnlessTimedOut (request) {

@@ -12,8 +12,6 @@ function share ({ url, title }) {
 
 /** @returns {import('./ServicesContext').Services} */
 export function createDeviceServices ({ apiUrl }) {
-  if (!apiUrl) throw new Error('apiUrl is required: set EXPO_PUBLIC_API_URL when building the app')
-
   return {
     apiUrl,
     fetch,
