@@ -27,7 +27,7 @@ export const FiguresCard = ({ figures: { wordCount, minutes, wpm, quizScore, que
 const Figure = ({ sprite, value, unit }) => {
   const { t } = useTranslation()
   return (
-    <View accessible aria-label={t('storyEnd.figureLabel', { value, unit })} style={styles.figure}>
+    <View accessible aria-label={t('formats.figure', { value, unit })} style={styles.figure}>
       <Sprite name={sprite} size={32} />
       <Text variant='title'>{value}</Text>
       <Text variant='caption' color={colors.textSecondary}>{unit}</Text>
