@@ -21,7 +21,7 @@ _TEMPLATES = {
         "{code} es tu código de Storytrail",
         "Tu código de Storytrail es {code}\n\n"
         "Escríbelo en la app en los próximos {minutes} minutos. Solo sirve una vez.\n\n"
-        "Si no has pedido un código, puedes ignorar este correo.\n",
+        "Si no pediste un código, puedes ignorar este correo.\n",
     ),
     Language.FR: (
         "{code} est votre code Storytrail",
