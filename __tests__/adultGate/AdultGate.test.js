@@ -163,12 +163,21 @@ describe('closing again', () => {
     expect(screen.queryByLabelText('Protected') !== null).toBe(isOpen)
   })
 
-  test('Android back leaves even if the hidden content has edits', async () => {
+  test('Android back cancels the gate', async () => {
     const addListener = jest.spyOn(BackHandler, 'addEventListener')
+    const { navigation } = await renderOpenGate()
+    await changeAppState('background')
+    await act(async () => addListener.mock.lastCall[1]())
+    expect(navigation.getCurrentRoute().name).toBe('Previous')
+  })
+
+  test('cancelling asks before it discards hidden edits', async () => {
     const { navigation } = await renderOpenGate()
     await typeInto('Protected', 'draft')
     await changeAppState('background')
-    await act(async () => addListener.mock.lastCall[1]())
+    await press('Close')
+    expect(navigation.getCurrentRoute().name).toBe('Adult')
+    await press('Discard changes')
     expect(navigation.getCurrentRoute().name).toBe('Previous')
   })
 })

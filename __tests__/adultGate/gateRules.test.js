@@ -1,4 +1,4 @@
-import { addFailure, clampLock, isAdultBirthYear } from '../../lib/adultGate/gateRules'
+import { addFailure, getLockDeadline, isAdultBirthYear } from '../../lib/adultGate/gateRules'
 
 const NOW = new Date(2027, 5, 1).getTime()
 
@@ -15,5 +15,5 @@ test('the third failure locks for 60 s and resets the count', () => {
 })
 
 test('a lock lasts at most 60 s after the clock moves back', () => {
-  expect(clampLock({ failureCount: 0, lockedUntil: NOW + 86_400_000 }, NOW).lockedUntil).toBe(NOW + 60_000)
+  expect(getLockDeadline({ failureCount: 0, lockedUntil: NOW + 86_400_000 }, NOW)).toBe(NOW + 60_000)
 })

@@ -13,6 +13,12 @@ const renderSheet = async ({ isGateClosed = false } = {}) => {
   return callbacks
 }
 
+const dragHandle = (distance) => {
+  const handle = screen.getByTestId('sheet-handle')
+  fireEvent(handle, 'responderGrant', { nativeEvent: { pageY: 400 } })
+  fireEvent(handle, 'responderRelease', { nativeEvent: { pageY: 400 + distance } })
+}
+
 it('confirms with its action', async () => {
   const { onConfirm } = await renderSheet()
   fireEvent.press(screen.getByRole('button', { name: 'Delete' }))
@@ -22,12 +28,19 @@ it('confirms with its action', async () => {
 it.each([
   ['Cancel', () => fireEvent.press(screen.getByRole('button', { name: 'Cancel' }))],
   ['the scrim', () => fireEvent.press(screen.getByTestId('sheet-scrim'))],
+  ['a drag on the handle', () => dragHandle(120)],
   ["Android's back button", () => fireEvent(screen.getByRole('heading'), 'requestClose')]
 ])('closes with %s without confirming', async (_, dismissSheet) => {
   const { onClose, onConfirm } = await renderSheet()
   dismissSheet()
   expect(onClose).toHaveBeenCalledTimes(1)
   expect(onConfirm).not.toHaveBeenCalled()
+})
+
+it('stays open after a short drag', async () => {
+  const { onClose } = await renderSheet()
+  dragHandle(20)
+  expect(onClose).not.toHaveBeenCalled()
 })
 
 it('is hidden while the adult gate is closed', async () => {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useEffect, useMemo, useRef, useState } from 'react'
-import { AppState, Keyboard, StyleSheet, View } from 'react-native'
+import { AppState, Keyboard, Platform, StyleSheet, View } from 'react-native'
+import { UnsavedChangesGuard } from '../components/UnsavedChangesGuard'
 import { AdultGateContext, useAdultGate } from './AdultGateContext'
 import { GatePrompt } from './GatePrompt'
 
@@ -18,6 +19,7 @@ const OutermostGate = ({ onCancel, isInitiallyOpen = false, children }) => {
   const navigation = useNavigation()
   const [isOpen, setIsOpen] = useState(isInitiallyOpen)
   const [hasOpened, setHasOpened] = useState(isInitiallyOpen)
+  const [unsavedFormCount, setUnsavedFormCount] = useState(0)
   const pendingTaskCount = useRef(0)
 
   useEffect(() => {
@@ -41,6 +43,7 @@ const OutermostGate = ({ onCancel, isInitiallyOpen = false, children }) => {
   const context = useMemo(() => ({
     isOpen,
     isClosed: !isOpen,
+    setUnsavedFormCount,
     keepOpenDuring: async (task) => {
       pendingTaskCount.current += 1
       try {
@@ -59,16 +62,21 @@ const OutermostGate = ({ onCancel, isInitiallyOpen = false, children }) => {
   return (
     <>
       {hasOpened && (
-        <View style={isOpen ? styles.visible : styles.hidden} aria-hidden={!isOpen}>
+        <View collapsable={false} style={isOpen ? styles.visible : styles.hidden} aria-hidden={!isOpen}>
           <AdultGateContext value={context}>{children}</AdultGateContext>
         </View>
       )}
       {!isOpen && <GatePrompt onPass={open} onCancel={onCancel} />}
+      <UnsavedChangesGuard hasChanges={!isOpen && unsavedFormCount > 0} />
     </>
   )
 }
 
 const styles = StyleSheet.create({
   visible: { flex: 1 },
-  hidden: { display: 'none' }
+  // On iOS `display: 'none'` destroys the native views, including the nested stack and its scroll positions.
+  hidden: Platform.select({
+    ios: { position: 'absolute', width: '100%', height: '100%', opacity: 0, pointerEvents: 'none' },
+    default: { display: 'none' }
+  })
 })

@@ -1,9 +1,10 @@
-import { createContext, useContext } from 'react'
+import { createContext, useContext, useEffect } from 'react'
 
 export const AdultGateContext = createContext({
   isOpen: false,
   isClosed: false,
-  keepOpenDuring: (task) => task()
+  keepOpenDuring: (task) => task(),
+  setUnsavedFormCount: () => {}
 })
 
 /**
@@ -11,3 +12,14 @@ export const AdultGateContext = createContext({
  * `keepOpenDuring(task)` keeps the gate open in the background until the promise of `task` settles.
  */
 export const useAdultGate = () => useContext(AdultGateContext)
+
+/** While `hasChanges`, the enclosing gate asks before it is cancelled, since that unmounts the caller. */
+export const useReportUnsavedChanges = (hasChanges) => {
+  const { setUnsavedFormCount } = useAdultGate()
+
+  useEffect(() => {
+    if (!hasChanges) return
+    setUnsavedFormCount((count) => count + 1)
+    return () => setUnsavedFormCount((count) => count - 1)
+  }, [hasChanges, setUnsavedFormCount])
+}

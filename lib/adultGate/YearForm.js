@@ -20,6 +20,7 @@ import { useYearCheck } from './useYearCheck'
 
 const MIN_HEIGHT_FOR_ART = 780
 
+/** Asks for a year of birth on its own keypad, which offers a child no autofill or paste. */
 export const YearForm = ({ onPass, onCancel, onRecover }) => {
   const { t } = useTranslation()
   const { height } = useWindowDimensions()
@@ -71,7 +72,9 @@ export const YearForm = ({ onPass, onCancel, onRecover }) => {
         <View accessible accessibilityLabel={t('adultGate.enteredYear', { digits })} style={styles.digits}>
           <DigitBoxes value={digits} length={YEAR_LENGTH} hasError={Boolean(error)} isFocused={!isLocked} />
         </View>
-        <View style={styles.error}><FieldError message={error} announcement={isLocked ? t('adultGate.lockStarted') : error} isCentered style={styles.errorMessage} /></View>
+        <View style={styles.error}>
+          <FieldError message={error} announcement={isLocked ? t('adultGate.lockStarted') : error} isCentered style={styles.errorMessage} />
+        </View>
       </View>
       <NumericKeypad
         disabled={isLocked || isChecking}
@@ -85,7 +88,7 @@ export const YearForm = ({ onPass, onCancel, onRecover }) => {
 const styles = StyleSheet.create({
   content: { justifyContent: 'center', paddingTop: 0, paddingBottom: spacing.xs },
   prompt: { alignItems: 'center' },
-  tallPrompt: { gap: spacing.xs },
+  tallPrompt: { gap: spacing.xs, marginBottom: spacing.xs },
   art: { marginBottom: spacing.xxs, padding: spacing.md, borderRadius: radii.pill, backgroundColor: colors.primaryContainer },
   digits: { width: 268, marginTop: spacing.xs },
   error: { minHeight: spacing.xxl, justifyContent: 'center' },

@@ -1,7 +1,7 @@
 export const YEAR_LENGTH = 4
-export const MIN_ADULT_AGE = 18
-export const MAX_ADULT_AGE = 100
-export const MAX_FAILURE_COUNT = 3
+const MIN_ADULT_AGE = 18
+const MAX_ADULT_AGE = 100
+const MAX_FAILURE_COUNT = 3
 export const LOCK_DURATION_MS = 60_000
 
 export const INITIAL_ATTEMPTS = { failureCount: 0, lockedUntil: 0 }
@@ -20,8 +20,5 @@ export const addFailure = (attempts, now) => {
     : { failureCount: 0, lockedUntil: now + LOCK_DURATION_MS }
 }
 
-/** Limits a stored lock to `LOCK_DURATION_MS` from `now`, since the device's clock may have moved back. */
-export const clampLock = (attempts, now) => ({
-  failureCount: attempts.failureCount,
-  lockedUntil: Math.min(attempts.lockedUntil, now + LOCK_DURATION_MS)
-})
+/** Returns when the lock ends: at most `LOCK_DURATION_MS` after `now`, since the device's clock may have moved back. */
+export const getLockDeadline = (attempts, now) => Math.min(attempts.lockedUntil, now + LOCK_DURATION_MS)

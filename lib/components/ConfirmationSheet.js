@@ -1,35 +1,9 @@
-import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { colors, tints } from '../constants/colors'
-import { spacing } from '../constants/layout'
 import { BottomSheet } from './BottomSheet'
-import { Button } from './Button'
-import { FieldError } from './FieldError'
-import { Illustration } from './Illustration'
-import { TitledMessage } from './TitledMessage'
+import { Confirmation } from './Confirmation'
 
-/** A sheet with a picture, a title, a message, an action and Cancel. Without `confirmLabel` it only informs. */
-export const ConfirmationSheet = ({
-  isVisible, onClose, sprite, tint, title, message, confirmLabel, onConfirm, cancelLabel,
-  isDestructive = false, isLoading = false, isSpoken = false, error, children
-}) => {
-  const { t } = useTranslation()
-
-  return (
-    <BottomSheet isVisible={isVisible} onClose={onClose} style={styles.content}>
-      {sprite && <Illustration sprite={sprite} tint={tint ?? (isDestructive ? colors.errorContainer : tints.orange)} size={130} />}
-      <TitledMessage title={title} message={message} isSpoken={isSpoken} />
-      {children}
-      <FieldError isCentered message={error} />
-      <View style={styles.actions}>
-        {confirmLabel && <Button variant={isDestructive ? 'danger' : 'primary'} title={confirmLabel} isLoading={isLoading} onPress={onConfirm} />}
-        <Button variant={confirmLabel ? 'text' : 'primary'} title={cancelLabel ?? t('common.cancel')} onPress={onClose} />
-      </View>
-    </BottomSheet>
-  )
-}
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.sm },
-  actions: { gap: spacing.xxs, marginTop: spacing.xs }
-})
+/** A `Confirmation` in its own sheet. Cancel calls `onClose`. */
+export const ConfirmationSheet = ({ isVisible, onClose, ...confirmationProps }) => (
+  <BottomSheet isVisible={isVisible} onClose={onClose}>
+    <Confirmation {...confirmationProps} onCancel={onClose} />
+  </BottomSheet>
+)

@@ -1,8 +1,11 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDeleteAccount, useEntitlement, useManageSubscription } from '../api'
 import { tints } from '../constants/colors'
 import { useErrorMessage } from '../hooks/useErrorMessage'
-import { ConfirmationSheet } from './ConfirmationSheet'
+import { BottomSheet } from './BottomSheet'
+import { Button } from './Button'
+import { Confirmation } from './Confirmation'
 
 /**
  * Confirms and performs account deletion. Only the buyer can cancel an App Store subscription,
@@ -14,32 +17,52 @@ export const DeleteAccountSheet = ({ isVisible, onClose }) => {
   const { data: entitlement } = useEntitlement()
   const manageSubscription = useManageSubscription()
   const deleteAccount = useDeleteAccount()
+  const [isCancelStepDone, setIsCancelStepDone] = useState(false)
   const renewingStore = entitlement?.willRenew ? entitlement.store : null
-  // A manage page that fails to open must not block deletion, so any settled attempt ends the step.
-  const isCancelStep = renewingStore === 'app_store' && (manageSubscription.isIdle || manageSubscription.isPending)
-  const mutation = isCancelStep ? manageSubscription : deleteAccount
+  // A manage page that fails to open must not block deletion.
+  const canContinue = manageSubscription.isSuccess || manageSubscription.isError
 
   const close = () => {
+    setIsCancelStepDone(false)
     manageSubscription.reset()
     deleteAccount.reset()
     onClose()
   }
 
-  const stepProps = isCancelStep
-    ? { title: t('deleteAccount.cancelTitle'), message: t('deleteAccount.cancelMessage'), confirmLabel: t('deleteAccount.openStore') }
-    : { title: t('deleteAccount.title'), message: t('deleteAccount.message', { context: renewingStore }), confirmLabel: t('account.delete') }
+  // Continue is a separate button, so that a double tap on the first step's action cannot delete the account.
+  const cancelStep = (
+    <Confirmation
+      sprite='coin'
+      title={t('deleteAccount.cancelTitle')}
+      message={t('deleteAccount.cancelMessage')}
+      confirmLabel={t('deleteAccount.openStore')}
+      onConfirm={() => manageSubscription.mutate()}
+      onCancel={close}
+      isLoading={manageSubscription.isPending}
+      error={getErrorMessage(manageSubscription.error)}
+    >
+      {canContinue && <Button variant='secondary' title={t('common.continue')} onPress={() => setIsCancelStepDone(true)} />}
+    </Confirmation>
+  )
 
-  return (
-    <ConfirmationSheet
-      {...stepProps}
-      isVisible={isVisible}
-      onClose={close}
+  const deleteStep = (
+    <Confirmation
       sprite='closed-book'
       tint={tints.pink}
-      onConfirm={() => mutation.mutate()}
-      isDestructive={!isCancelStep}
-      isLoading={mutation.isPending}
+      title={t('deleteAccount.title')}
+      message={t('deleteAccount.message', { context: renewingStore })}
+      confirmLabel={t('account.delete')}
+      onConfirm={() => deleteAccount.mutate()}
+      onCancel={close}
+      isDestructive
+      isLoading={deleteAccount.isPending}
       error={getErrorMessage(deleteAccount.error)}
     />
+  )
+
+  return (
+    <BottomSheet isVisible={isVisible} onClose={close}>
+      {renewingStore === 'app_store' && !isCancelStepDone ? cancelStep : deleteStep}
+    </BottomSheet>
   )
 }

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native'
 import { colors } from '../constants/colors'
 import { spacing } from '../constants/layout'
+import { useAnnouncement } from '../hooks/useAnnouncement'
 import { Icon } from './Icon'
 import { Text } from './Text'
-import { useAnnouncement } from '../hooks/useAnnouncement'
 
 /** The error under an input. `announcement` replaces a `message` that changes too often to announce, such as a countdown. */
 export const FieldError = ({ message, announcement = message, isCentered = false, style }) => {

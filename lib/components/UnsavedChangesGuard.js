@@ -1,39 +1,32 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Keyboard } from 'react-native'
-import { useAdultGate } from '../adultGate/AdultGateContext'
-import { ConfirmationSheet } from './ConfirmationSheet'
+import { useAdultGate, useReportUnsavedChanges } from '../adultGate/AdultGateContext'
+import { BottomSheet } from './BottomSheet'
+import { DiscardConfirmation } from './DiscardConfirmation'
 
 /** While `hasChanges`, asks before a button, Android's back or a swipe removes the screen. */
 export const UnsavedChangesGuard = ({ hasChanges }) => {
-  const { t } = useTranslation()
   const navigation = useNavigation()
   const { isClosed: isGateClosed } = useAdultGate()
   const [pendingAction, setPendingAction] = useState(null)
+  const close = () => setPendingAction(null)
 
-  // A closed gate hides the question, so blocking then would disable the gate's own close button.
+  // A closed gate hides this sheet, so the gate asks instead.
+  useReportUnsavedChanges(hasChanges)
   usePreventRemove(hasChanges && !isGateClosed, ({ data }) => {
     Keyboard.dismiss()
     setPendingAction(data.action)
   })
 
   const discardChanges = () => {
-    setPendingAction(null)
+    close()
     navigation.dispatch(pendingAction)
   }
 
   return (
-    <ConfirmationSheet
-      isVisible={pendingAction !== null}
-      onClose={() => setPendingAction(null)}
-      sprite='pencil'
-      title={t('unsavedChanges.title')}
-      message={t('unsavedChanges.message')}
-      confirmLabel={t('unsavedChanges.discard')}
-      cancelLabel={t('unsavedChanges.keep')}
-      onConfirm={discardChanges}
-      isDestructive
-    />
+    <BottomSheet isVisible={pendingAction !== null} onClose={close}>
+      <DiscardConfirmation onDiscard={discardChanges} onKeep={close} />
+    </BottomSheet>
   )
 }

@@ -67,7 +67,6 @@ export const elementsTheme = createTheme({
       skeletonStyle: { backgroundColor: '#ECEFF5' }
     },
     Slider: {
-      allowTouchTrack: true,
       minimumTrackTintColor: colors.primary,
       maximumTrackTintColor: colors.divider,
       thumbTintColor: colors.surface,
@@ -76,7 +75,8 @@ export const elementsTheme = createTheme({
       thumbStyle: { width: 28, height: 28, borderRadius: 14, borderWidth: 3, borderColor: colors.dark }
     },
     Switch: {
-      color: colors.success,
+      // The library derives the thumb of an active switch from `color`.
+      color: colors.surface,
       thumbColor: colors.surface,
       trackColor: { false: colors.outline, true: colors.success },
       ios_backgroundColor: colors.outline

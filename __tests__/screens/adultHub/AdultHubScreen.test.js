@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native'
 import { AdultHubScreen } from '../../../lib/screens/adultHub/AdultHubScreen'
-import { buildEntitlement, buildProfile, buildProgress, renderScreen } from '../../support'
+import { buildEntitlement, buildProfile, buildProgress, renderScreen, replyError } from '../../support'
 import { press } from '../../support/actions'
 
 jest.useFakeTimers()
@@ -36,6 +36,20 @@ test('without profiles it still leads to the account', async () => {
   await screen.findByText('No readers yet')
   await press(/Account/)
   expect(navigation.getCurrentRoute().name).toBe('Account')
+})
+
+test('a week that failed to load can be retried', async () => {
+  const { server } = await renderHub({ 'GET /profiles/:id/progress': replyError(500, 'server_error') })
+  await screen.findByText(/having trouble/)
+  server.setRoutes({ 'GET /profiles/:id/progress': buildProgress({ lexile: 550 }) })
+  await press('Try again')
+  expect(await screen.findByText(/550L/)).toBeVisible()
+})
+
+test('an expired plan leads to the Paywall', async () => {
+  const { navigation } = await renderHub({ 'GET /entitlement': buildEntitlement({ status: 'expired', isEntitled: false }) })
+  await press('See plans')
+  expect(navigation.getCurrentRoute().name).toBe('Paywall')
 })
 
 test('after a downgrade the adult picks the profile that can generate', async () => {

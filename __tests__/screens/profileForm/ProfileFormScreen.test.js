@@ -147,6 +147,12 @@ describe('editing', () => {
     expect(services.speechEngine.utterances).toMatchObject([{ voice: 'en-US-2', rate: 1 }, { voice: 'en-US-2', rate: 1.1 }])
   })
 
+  test('a voice that is named by its identifier gets a number', async () => {
+    const voices = [{ identifier: 'en-us-x-sfg-local', name: 'en-us-x-sfg-local', language: 'en-US' }]
+    await renderEditForm({ services: { speechEngine: createFakeSpeechEngine({ voices }) } })
+    expect(await screen.findByLabelText('Voice: Voice 1')).toBeVisible()
+  })
+
   test('a language without a voice shows the note', async () => {
     await renderEditForm({ services: { speechEngine: createFakeSpeechEngine({ voices: [{ identifier: 'fr-1', name: 'Amélie', language: 'fr-FR' }] }) } })
     expect(await screen.findByText(/No voice on this device/)).toBeVisible()
@@ -167,6 +173,16 @@ describe('editing', () => {
     await act(async () => navigation.goBack())
     await press(answer)
     expect(navigation.getCurrentRoute().name).toBe(routeName)
+  })
+
+  test('edits are still guarded after the profile changes on the server', async () => {
+    const { server, session, navigation } = await renderEditForm()
+    await press('Courage', 'checkbox')
+    server.setRoutes({ 'GET /profiles': { items: [{ ...mia, lexile: 550 }] } })
+    await act(() => session.queryClient.invalidateQueries())
+    await screen.findByText('550L')
+    await act(async () => navigation.goBack())
+    expect(screen.getByText('Discard your changes?')).toBeVisible()
   })
 
   test('deletion asks first, then returns to the picker despite edits', async () => {

@@ -74,3 +74,20 @@ test('a refused definition stays in its field', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(/be used in children/)
   expect(screen.getByLabelText(DEFINITION_LABEL)).toHaveDisplayValue('Refused text')
 })
+
+test('closing an edited definition asks first and can keep the draft', async () => {
+  await renderWordList()
+  await press(/^lantern/)
+  await typeInto(DEFINITION_LABEL, 'A lamp')
+  await press('Cancel')
+  await press('Keep editing')
+  expect(screen.getByLabelText(DEFINITION_LABEL)).toHaveDisplayValue('A lamp')
+})
+
+test('a definition that arrives while its sheet is open fills the field', async () => {
+  const { server, session } = await renderWordList({ 'GET /profiles/:id/words': { items: [{ ...lantern, definition: null }] } })
+  await press(/^lantern/)
+  server.setRoutes({ 'GET /profiles/:id/words': { items: [{ ...lantern, definition: 'A lamp' }] } })
+  await act(() => session.queryClient.invalidateQueries())
+  expect(await screen.findByDisplayValue('A lamp')).toBeVisible()
+})

@@ -4,6 +4,7 @@ test.each([
   ['lantern, ice  cream;well\u2011known', ['lantern', 'ice cream', 'well-known']],
   ['1. because\r\n2) friend\n\n• said\n- were', ['because', 'friend', 'said', 'were']],
   [' nin\u0303o, NIÑO ', ['niño']],
+  ['\u200eTaschen\u00adlampe\u200b', ['Taschenlampe']],
   [' , ', []]
 ])('splitWordInput(%j)', (text, expected) => {
   expect(splitWordInput(text)).toEqual(expected)

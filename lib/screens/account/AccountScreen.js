@@ -1,20 +1,18 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { useAccount, useEntitlement, useManageSubscription } from '../../api'
 import { ActionBar } from '../../components/ActionBar'
 import { Button } from '../../components/Button'
 import { Card } from '../../components/Card'
 import { DeleteAccountSheet } from '../../components/DeleteAccountSheet'
 import { FieldError } from '../../components/FieldError'
-import { Icon } from '../../components/Icon'
 import { ListRow } from '../../components/ListRow'
+import { PrivacyPromise } from '../../components/PrivacyPromise'
 import { QueryBoundary } from '../../components/QueryBoundary'
 import { Screen } from '../../components/Screen'
 import { ScreenHeader } from '../../components/ScreenHeader'
 import { SignOutSheet } from '../../components/SignOutSheet'
-import { Text } from '../../components/Text'
-import { colors } from '../../constants/colors'
 import { spacing } from '../../constants/layout'
 import { useErrorMessage } from '../../hooks/useErrorMessage'
 import { isManageable } from './describeEntitlement'
@@ -59,10 +57,7 @@ export const AccountScreen = ({ navigation }) => {
       <Card isPadded={false}>
         <ListRow icon='trash-can' isDestructive title={t('account.delete')} subtitle={t('account.deleteHint')} onPress={() => setSheetName('delete')} />
       </Card>
-      <View style={styles.promise}>
-        <Icon name='shield-halved' size={14} color={colors.success} />
-        <Text variant='caption' color={colors.textSecondary} style={styles.promiseText}>{t('common.privacyPromise')}</Text>
-      </View>
+      <PrivacyPromise text={t('common.privacyPromise')} style={styles.promise} />
       <SignOutSheet isVisible={sheetName === 'signOut'} onClose={closeSheet} />
       <DeleteAccountSheet isVisible={sheetName === 'delete'} onClose={closeSheet} />
     </Screen>
@@ -71,6 +66,5 @@ export const AccountScreen = ({ navigation }) => {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.sm },
-  promise: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
-  promiseText: { flexShrink: 1 }
+  promise: { justifyContent: 'center' }
 })

@@ -8,6 +8,8 @@ import { ListRow } from '../../components/ListRow'
 import { useErrorMessage } from '../../hooks/useErrorMessage'
 import { useServices } from '../../services/ServicesContext'
 
+const STATUS_SPRITES = { none: 'package', pending: 'hourglass-not-done', ready: 'package', failed: 'construction' }
+
 /** Requests the family's data and hands the link of the finished archive to the system share sheet. */
 export const ExportRow = () => {
   const { t } = useTranslation()
@@ -18,13 +20,15 @@ export const ExportRow = () => {
   const shareExport = useMutation({ mutationFn: ({ url }) => share({ url, title: t('dataExport.shareTitle') }) })
   const [isOpen, setIsOpen] = useState(false)
   const latestExport = exportsQuery.data?.[0]
-  const status = latestExport?.status ?? 'none'
+  const status = createExport.isPending ? 'pending' : latestExport?.status ?? 'none'
   const isReady = status === 'ready'
   const expiry = isReady ? { date: new Date(latestExport.expiresAt) } : {}
 
   const open = () => {
     // A link loaded earlier may have expired since.
     exportsQuery.refetch()
+    createExport.reset()
+    shareExport.reset()
     setIsOpen(true)
   }
 
@@ -34,16 +38,16 @@ export const ExportRow = () => {
       <ConfirmationSheet
         isVisible={isOpen}
         onClose={() => setIsOpen(false)}
-        sprite={status === 'pending' ? 'hourglass-not-done' : 'package'}
+        sprite={STATUS_SPRITES[status]}
         title={t(`dataExport.${status}.title`)}
         message={t(`dataExport.${status}.message`, expiry)}
         confirmLabel={t(`dataExport.${status}.action`)}
         onConfirm={() => isReady ? shareExport.mutate(latestExport) : createExport.mutate()}
         cancelLabel={t('common.close')}
-        isLoading={status === 'pending' || createExport.isPending}
+        isLoading={status === 'pending' || shareExport.isPending}
         error={getErrorMessage(createExport.error ?? shareExport.error)}
       >
-        {isReady && <Button variant='text' size='medium' title={t('dataExport.renew')} onPress={() => createExport.mutate()} />}
+        {isReady && <Button variant='text' title={t('dataExport.renew')} onPress={() => createExport.mutate()} />}
       </ConfirmationSheet>
     </>
   )

@@ -15,6 +15,7 @@ import { ScreenHeader } from '../../components/ScreenHeader'
 import { tints } from '../../constants/colors'
 import { spacing } from '../../constants/layout'
 import { ActivationCard } from './ActivationCard'
+import { LapsedPlanCard } from './LapsedPlanCard'
 import { ProfileMenu } from './ProfileMenu'
 import { ProfileTabs } from './ProfileTabs'
 import { WeekCard } from './WeekCard'
@@ -49,6 +50,7 @@ export const AdultHubScreen = ({ navigation }) => {
         {() => (
           <>
             {profiles.length > 1 && <ProfileTabs profiles={profiles} selectedId={profile.id} onSelect={setSelectedId} />}
+            {entitlement && !entitlement.isEntitled && <LapsedPlanCard status={entitlement.status} />}
             {entitlement?.isEntitled && !profile.canGenerate && <ActivationCard key={profile.id} profile={profile} />}
             <WeekCard profile={profile} />
             <ProfileMenu profile={profile} />

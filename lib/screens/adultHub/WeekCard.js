@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useProgress, useStories } from '../../api'
 import { Badge } from '../../components/Badge'
+import { Button } from '../../components/Button'
 import { Card } from '../../components/Card'
-import { FieldError } from '../../components/FieldError'
 import { Scene } from '../../components/Scene'
 import { SectionHeading } from '../../components/SectionHeading'
 import { Text } from '../../components/Text'
@@ -18,11 +18,12 @@ const DEFAULT_SCENE = { theme: 'jungle', coverSpriteId: 'parrot' }
 export const WeekCard = ({ profile }) => {
   const { t } = useTranslation()
   const getErrorMessage = useErrorMessage()
-  const { data: progress, error } = useProgress(profile.id)
+  const { data: progress, error, isFetching, refetch } = useProgress(profile.id)
   const { data: stories } = useStories(profile.id)
   const { theme, coverSpriteId } = stories?.find((story) => story.coverSpriteId) ?? DEFAULT_SCENE
   const sceneHeight = useBannerHeight()
   const week = progress?.week
+  const hasFailed = !progress && Boolean(error)
 
   return (
     <Card isPadded={false}>
@@ -31,12 +32,19 @@ export const WeekCard = ({ profile }) => {
         <SectionHeading title={t('adultHub.weekTitle', { name: profile.name })}>
           {progress && <LevelBadge lexile={progress.lexile} lexileChange={week.lexileChange} />}
         </SectionHeading>
-        <View style={styles.figures}>
-          <Figure value={week?.minutes} unitKey='adultHub.minutes' />
-          <Figure value={week?.storiesCompleted} unitKey='adultHub.stories' />
-          <Figure value={week?.wpm} unitKey='adultHub.wpm' />
-        </View>
-        {!progress && <FieldError message={getErrorMessage(error)} />}
+        {hasFailed && (
+          <>
+            <Text role='alert' color={colors.textSecondary}>{getErrorMessage(error)}</Text>
+            <Button variant='secondary' size='medium' icon='rotate-right' title={t('common.tryAgain')} onPress={() => refetch()} isLoading={isFetching} />
+          </>
+        )}
+        {!hasFailed && (
+          <View style={styles.figures}>
+            <Figure value={week?.minutes} unitKey='adultHub.minutes' />
+            <Figure value={week?.storiesCompleted} unitKey='adultHub.stories' />
+            <Figure value={week?.wpm} unitKey='adultHub.wpm' />
+          </View>
+        )}
       </View>
     </Card>
   )
@@ -62,6 +70,6 @@ const Figure = ({ value, unitKey }) => {
 
 const styles = StyleSheet.create({
   body: { paddingHorizontal: layout.cardPadding, paddingVertical: spacing.sm, gap: spacing.xs },
-  figures: { flexDirection: 'row', gap: spacing.xs },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   figure: { flexGrow: 1, flexShrink: 1 }
 })

@@ -43,7 +43,9 @@ function PrimaryAction ({ offer: { kind, isPurchasable, product, loadError, relo
         disabled={checkout.isRestoring}
         onPress={() => checkout.purchasePlan(product.plan)}
       />
-      <Text variant='footnote' align='center' color={colors.textSecondary}>{t(`paywall.terms.${terms}`, { price: product.displayPrice })}</Text>
+      <Text variant='footnote' align='center' color={colors.textSecondary} maxFontSizeMultiplier={1.3}>
+        {t(`paywall.terms.${terms}`, { price: product.displayPrice })}
+      </Text>
     </>
   )
 }

@@ -13,13 +13,15 @@ export const PLAN_CARD_HEIGHT = 80
 
 const PLAN_AVATARS = { family: ['cat-face', 'lion', 'frog'], individual: ['cat-face'] }
 const RADIO_SIZE = 26
+// The name and the price share a row.
+const MAX_FONT_SCALE = 1.3
 
 function PlanName ({ plan }) {
   const { t } = useTranslation()
   return (
     <View style={styles.name}>
       <View style={styles.nameRow}>
-        <Text variant='heading'>{t(`paywall.plans.${plan}.name`)}</Text>
+        <Text variant='heading' maxFontSizeMultiplier={MAX_FONT_SCALE}>{t(`paywall.plans.${plan}.name`)}</Text>
         <View style={styles.avatars}>
           {PLAN_AVATARS[plan].map(avatar => <Avatar key={avatar} avatar={avatar} size={26} style={styles.avatar} />)}
         </View>
@@ -55,8 +57,8 @@ export function PlanCard ({ product: { plan, displayPrice }, isSelected, isCurre
       {isSelected ? <CheckMark color={colors.dark} size={RADIO_SIZE} /> : <View style={styles.radio} />}
       <PlanName plan={plan} />
       <View style={styles.price}>
-        <Text variant='heading'>{displayPrice}</Text>
-        <Text variant='caption' color={colors.textSecondary}>{t('paywall.perMonth')}</Text>
+        <Text variant='heading' maxFontSizeMultiplier={MAX_FONT_SCALE}>{displayPrice}</Text>
+        <Text variant='caption' color={colors.textSecondary} maxFontSizeMultiplier={MAX_FONT_SCALE}>{t('paywall.perMonth')}</Text>
       </View>
     </Touchable>
   )

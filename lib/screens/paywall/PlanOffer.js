@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Button } from '../../components/Button'
 import { PillButton } from '../../components/PillButton'
 import { ScreenHeader } from '../../components/ScreenHeader'
 import { StatusBanner } from '../../components/StatusBanner'
 import { Text } from '../../components/Text'
 import { colors } from '../../constants/colors'
-import { layout } from '../../constants/layout'
+import { layout, spacing } from '../../constants/layout'
 import { useErrorMessage } from '../../hooks/useErrorMessage'
 import { BenefitList } from './BenefitList'
 import { OfferActions } from './OfferActions'
@@ -48,7 +48,7 @@ export function PlanOffer ({ isAfterSignIn, onClose }) {
       footer={<OfferActions offer={offer} checkout={checkout} />}
     >
       <Text role='heading' variant={isFirstOffer && !isCompact ? 'display' : 'title'} align='center'>{t(`paywall.title.${getTitleKey(offer)}`)}</Text>
-      {!isFirstOffer && <Text align='center' color={colors.textSecondary}>{t(`paywall.notice.${offer.kind}`)}</Text>}
+      {!isFirstOffer && <Text align='center' color={colors.textSecondary} style={styles.notice}>{t(`paywall.notice.${offer.kind}`)}</Text>}
       {!isCompact && benefits}
       {offer.isPurchasable && <Plans offer={offer} disabled={checkout.isBusy} />}
       {isCompact && benefits}
@@ -61,3 +61,7 @@ export function PlanOffer ({ isAfterSignIn, onClose }) {
     </PaywallFrame>
   )
 }
+
+const styles = StyleSheet.create({
+  notice: { marginTop: -spacing.xxs, marginBottom: spacing.xxs }
+})

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { Avatar } from '../../components/Avatar'
 import { CheckMark } from '../../components/CheckMark'
-import { Text } from '../../components/Text'
+import { FieldLabel } from '../../components/FieldLabel'
 import { Touchable } from '../../components/Touchable'
 import { avatarIds } from '../../constants/avatars'
 import { colors } from '../../constants/colors'
@@ -20,7 +20,13 @@ export const AvatarPicker = ({ value, onChange, isGrid }) => {
 
   const options = avatarIds.map((id) => (
     <View key={id} style={isGrid && styles.cell}>
-      <Touchable role='radio' aria-checked={id === value} accessibilityLabel={t(`avatars.${id}`)} onPress={() => onChange(id)} style={[styles.option, id === value && styles.selectedOption]}>
+      <Touchable
+        role='radio'
+        aria-checked={id === value}
+        accessibilityLabel={t(`avatars.${id}`)}
+        onPress={() => onChange(id)}
+        style={[styles.option, id === value && styles.selectedOption]}
+      >
         <Avatar avatar={id} size={AVATAR_SIZE} />
         {id === value && <CheckMark size={22} style={styles.checkMark} />}
       </Touchable>
@@ -30,7 +36,7 @@ export const AvatarPicker = ({ value, onChange, isGrid }) => {
   if (isGrid) {
     return (
       <View>
-        <Text variant='caption' color={colors.textSecondary}>{label}</Text>
+        <FieldLabel isCompact>{label}</FieldLabel>
         <View role='radiogroup' accessibilityLabel={label} style={styles.grid}>{options}</View>
       </View>
     )
@@ -41,14 +47,24 @@ export const AvatarPicker = ({ value, onChange, isGrid }) => {
   }
 
   return (
-    <ScrollView ref={scrollRef} horizontal role='radiogroup' accessibilityLabel={label} showsHorizontalScrollIndicator={false} onLayout={revealSelection} style={styles.scroller} contentContainerStyle={styles.row}>
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      role='radiogroup'
+      accessibilityLabel={label}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps='handled'
+      onLayout={revealSelection}
+      style={styles.scroller}
+      contentContainerStyle={styles.row}
+    >
       {options}
     </ScrollView>
   )
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs, marginTop: spacing.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
   cell: { width: '25%', alignItems: 'center' },
   scroller: { marginHorizontal: -layout.cardPadding, marginVertical: -spacing.xxs },
   row: { gap: spacing.xxs, paddingHorizontal: layout.cardPadding, paddingBottom: spacing.xxs },

@@ -2,15 +2,15 @@ import { useIsFocused, useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { Keyboard } from 'react-native'
 import { useAccount, useCreateProfile, useEntitlement } from '../../api'
+import { BottomSheet } from '../../components/BottomSheet'
 import { Card } from '../../components/Card'
 import { ListRow } from '../../components/ListRow'
 import { avatarIds } from '../../constants/avatars'
 import { tints } from '../../constants/colors'
-import { ConsentSheet } from './ConsentSheet'
+import { ConsentNotice } from './ConsentNotice'
 import { IdentityCard } from './IdentityCard'
-import { PLAN_LIMIT_CODES, PlanLimitSheet } from './PlanLimitSheet'
+import { PLAN_LIMIT_CODES, PlanLimitNotice } from './PlanLimitNotice'
 import { createNewProfileFields, findPlanLimitCode, normalizeFields, omitUnsetFields, resolveLevelFields } from './profileFields'
 import { ProfileFormLayout } from './ProfileFormLayout'
 import { SettingsCards } from './SettingsCards'
@@ -38,7 +38,6 @@ export const CreateProfileForm = ({ profiles, profileDefaults }) => {
   })
 
   const submit = () => {
-    Keyboard.dismiss()
     if (account?.consentedAt) create()
     else setIsConsentVisible(true)
   }
@@ -46,6 +45,12 @@ export const CreateProfileForm = ({ profiles, profileDefaults }) => {
   const openPaywall = () => {
     createProfile.reset()
     navigation.navigate('Paywall')
+  }
+
+  const closeNotice = () => {
+    if (!limitCode) setIsConsentVisible(false)
+    else if (isDirty) createProfile.reset()
+    else navigation.goBack()
   }
 
   const settingsSummary = t('profileForm.settingsSummary', {
@@ -72,10 +77,11 @@ export const CreateProfileForm = ({ profiles, profileDefaults }) => {
             <ListRow sprite='pencil' tint={tints.peach} title={t('profileForm.moreSettings')} subtitle={settingsSummary} onPress={() => setAreSettingsVisible(true)} />
           </Card>
           )}
-      <ConsentSheet isVisible={isConsentVisible && isFocused} onClose={() => setIsConsentVisible(false)} onAgree={create} isLoading={createProfile.isPending} />
-      {limitCode && isFocused && (
-        <PlanLimitSheet code={limitCode} onUpgrade={openPaywall} onClose={isDirty ? createProfile.reset : () => navigation.goBack()} />
-      )}
+      <BottomSheet isVisible={isFocused && (Boolean(limitCode) || isConsentVisible)} onClose={closeNotice}>
+        {limitCode
+          ? <PlanLimitNotice code={limitCode} onUpgrade={openPaywall} onCancel={closeNotice} />
+          : <ConsentNotice onAgree={create} onCancel={closeNotice} isLoading={createProfile.isPending} />}
+      </BottomSheet>
     </ProfileFormLayout>
   )
 }

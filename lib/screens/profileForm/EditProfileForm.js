@@ -27,6 +27,11 @@ export const EditProfileForm = ({ profile, profileDefaults }) => {
     updateProfile.mutate(changedFields, { onSuccess: () => setIsSaved(true) })
   }
 
+  const closeDeleteSheet = () => {
+    deleteProfile.reset()
+    setIsDeleteVisible(false)
+  }
+
   return (
     <ProfileFormLayout
       form={form}
@@ -39,10 +44,10 @@ export const EditProfileForm = ({ profile, profileDefaults }) => {
     >
       <IdentityCard profileDefaults={profileDefaults} />
       <SettingsCards profileDefaults={profileDefaults} />
-      <Button variant='dangerText' size='medium' icon='trash-can' title={t('profileForm.delete', { name: profile.name })} onPress={() => setIsDeleteVisible(true)} />
+      <Button variant='dangerText' icon='trash-can' title={t('profileForm.delete', { name: profile.name })} onPress={() => setIsDeleteVisible(true)} />
       <ConfirmationSheet
         isVisible={isDeleteVisible}
-        onClose={() => setIsDeleteVisible(false)}
+        onClose={closeDeleteSheet}
         sprite={profile.avatar}
         tint={tints.pink}
         title={t('profileForm.deleteTitle', { name: profile.name })}

@@ -31,16 +31,23 @@ export const FontFields = ({ fields: { font, textSize, language, heroName }, onC
       <SectionHeading title={t('profileForm.fontHeading')} />
       <View role='radiogroup' style={styles.fonts}>
         {FONTS.map((value) => (
-          <Touchable key={value} role='radio' aria-checked={value === font} accessibilityLabel={t(`profileForm.fonts.${value}`)} onPress={() => onChange({ font: value })} style={[styles.font, value === font && styles.selectedFont]}>
-            <Text variant='title' style={{ fontFamily: getReaderTypography(value, textSize).boldFontFamily }}>{GLYPH_SAMPLE}</Text>
-            <Text variant='caption' align='center'>{t(`profileForm.fonts.${value}`)}</Text>
+          <Touchable
+            key={value}
+            role='radio'
+            aria-checked={value === font}
+            accessibilityLabel={t(`profileForm.fonts.${value}`)}
+            onPress={() => onChange({ font: value })}
+            style={[styles.font, value === font && styles.selectedFont]}
+          >
+            <Text variant='title' style={[styles.glyphs, { fontFamily: getReaderTypography(value, textSize).boldFontFamily }]}>{GLYPH_SAMPLE}</Text>
+            <Text variant='caption' align='center' maxFontSizeMultiplier={1.5}>{t(`profileForm.fonts.${value}`)}</Text>
             {value === font && <CheckMark size={26} style={styles.checkMark} />}
           </Touchable>
         ))}
       </View>
       <SegmentedControl label={t('profileForm.textSize')} options={sizeOptions} value={textSize} onChange={(value) => onChange({ textSize: value })} />
       <View style={[styles.preview, font === 'dyslexic' && styles.dyslexicPreview]}>
-        <Text accessibilityLanguage={language} testID='font-preview' style={{ fontFamily, fontSize, lineHeight }}>
+        <Text accessibilityLanguage={language} style={{ fontFamily, fontSize, lineHeight }}>
           {getLevelSample({ language, heroName, lexile: LEXILE_RANGE.min })}
         </Text>
       </View>
@@ -53,12 +60,15 @@ const styles = StyleSheet.create({
   font: {
     flex: 1,
     alignItems: 'center',
-    paddingVertical: spacing.xs,
+    paddingTop: spacing.xxs,
+    paddingBottom: spacing.xs,
     paddingHorizontal: spacing.xxs,
     borderWidth: 2,
     borderColor: colors.divider,
     borderRadius: radii.input
   },
+  // Both fonts are taller than Fredoka, and a native Text clips glyphs to its line height.
+  glyphs: { lineHeight: 36 },
   selectedFont: { borderColor: colors.textPrimary, backgroundColor: colors.primaryContainer },
   checkMark: { position: 'absolute', top: -8, right: -8 },
   preview: { paddingVertical: spacing.xs, paddingHorizontal: spacing.sm, borderRadius: radii.input, backgroundColor: colors.background },

@@ -1,13 +1,8 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
 import { BottomSheet } from '../../components/BottomSheet'
-import { Button } from '../../components/Button'
-import { Card } from '../../components/Card'
+import { Confirmation } from '../../components/Confirmation'
 import { OptionList } from '../../components/OptionList'
-import { Text } from '../../components/Text'
-import { colors } from '../../constants/colors'
-import { spacing } from '../../constants/layout'
 import { SUPPORTED_LANGUAGES } from '../../i18n'
 import { LevelPicker } from './LevelPicker'
 import { SelectButton } from './SelectButton'
@@ -44,21 +39,17 @@ export const LanguageField = ({ fields, onChange, needsLevelConfirmation }) => {
       <BottomSheet isVisible={isOpen} onClose={close}>
         {!draft && <OptionList title={label} options={options} value={fields.language} onSelect={selectLanguage} />}
         {draft && (
-          <View style={styles.confirmation}>
-            <Text variant='title' role='heading' align='center'>{t('profileForm.confirmLevelTitle')}</Text>
-            <Text color={colors.textSecondary} align='center'>{t('profileForm.confirmLevelMessage', { language: t(`languages.${draft.language}`) })}</Text>
-            <Card>
-              <LevelPicker {...fields} {...draft} onChange={(lexile) => setDraft({ ...draft, lexile })} />
-            </Card>
-            <Button title={t('profileForm.confirmLevel', { lexile: draft.lexile })} onPress={() => applyChanges(draft)} />
-            <Button variant='text' size='medium' title={t('common.cancel')} onPress={close} />
-          </View>
+          <Confirmation
+            title={t('profileForm.confirmLevelTitle')}
+            message={t('profileForm.confirmLevelMessage', { language: t(`languages.${draft.language}`) })}
+            confirmLabel={t('profileForm.confirmLevel', { lexile: draft.lexile })}
+            onConfirm={() => applyChanges(draft)}
+            onCancel={close}
+          >
+            <LevelPicker {...fields} {...draft} onChange={(lexile) => setDraft({ ...draft, lexile })} />
+          </Confirmation>
         )}
       </BottomSheet>
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  confirmation: { gap: spacing.sm }
-})

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useEffect, useRef } from 'react'
 import { FormProvider } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { Keyboard, StyleSheet } from 'react-native'
 import { ActionBar } from '../../components/ActionBar'
 import { Button } from '../../components/Button'
 import { FieldError } from '../../components/FieldError'
@@ -32,10 +32,15 @@ export const ProfileFormLayout = ({ form, title, submitLabel, onSubmit, isSaving
     if (errors.birthYear) scrollRef.current.scrollTo({ y: 0 })
   }
 
+  const submitForm = () => form.handleSubmit((fields) => {
+    Keyboard.dismiss()
+    onSubmit(fields)
+  }, revealBirthYear)()
+
   const footer = (
     <ActionBar>
       <FieldError message={error?.code === 'blocked_text' ? t('profileForm.nameBlocked') : getErrorMessage(error)} isCentered />
-      <Button title={submitLabel} onPress={() => form.handleSubmit(onSubmit, revealBirthYear)()} isLoading={isSaving} />
+      <Button title={submitLabel} onPress={submitForm} isLoading={isSaving || isSaved} />
     </ActionBar>
   )
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { FieldError } from '../../components/FieldError'
+import { FieldLabel } from '../../components/FieldLabel'
 import { Icon } from '../../components/Icon'
 import { Text } from '../../components/Text'
 import { Touchable } from '../../components/Touchable'
@@ -19,8 +20,8 @@ export const SelectButton = ({ label, valueLabel, error, onPress }) => {
 
   return (
     <View>
-      <Text variant='caption' color={colors.textSecondary} aria-hidden style={styles.label}>{label}</Text>
-      <Touchable accessibilityLabel={t('formats.labelledValue', { label, value: text })} onPress={open} style={[styles.box, error && styles.errorBox]}>
+      <FieldLabel isCompact>{label}</FieldLabel>
+      <Touchable accessibilityLabel={t('formats.labelledValue', { label, value: text })} accessibilityHint={error} onPress={open} style={[styles.box, error && styles.errorBox]}>
         <Text color={valueLabel ? colors.textPrimary : colors.textSecondary} style={styles.value}>{text}</Text>
         <Icon name='chevron-down' size={12} color={colors.textSecondary} />
       </Touchable>
@@ -30,13 +31,13 @@ export const SelectButton = ({ label, valueLabel, error, onPress }) => {
 }
 
 const styles = StyleSheet.create({
-  label: { marginBottom: 6 },
   box: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xxs,
     minHeight: 54,
-    paddingHorizontal: spacing.sm,
+    paddingLeft: 14,
+    paddingRight: 10,
     borderWidth: 2,
     borderColor: colors.outline,
     borderRadius: radii.input

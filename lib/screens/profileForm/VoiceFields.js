@@ -1,10 +1,9 @@
 import { useEffect, useEffectEvent, useReducer } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import { Button } from '../../components/Button'
+import { FieldLabel } from '../../components/FieldLabel'
 import { StatusBanner } from '../../components/StatusBanner'
-import { Text } from '../../components/Text'
-import { colors } from '../../constants/colors'
 import { useVoicePreview } from '../../tts/useVoicePreview'
 import { useVoices } from '../../tts/useVoices'
 import { FieldRow } from './FieldRow'
@@ -30,7 +29,12 @@ export const VoiceFields = ({ fields: { language, ttsVoice, ttsRate }, onChange 
     return <StatusBanner sprite='headphone' title={t('profileForm.noVoiceTitle', { language: t(`languages.${language}`) })} message={t('profileForm.noVoiceMessage')} />
   }
 
-  const voice = voices.find(({ identifier }) => identifier === ttsVoice) ?? voices[0]
+  // Android names a voice by its identifier, such as `en-us-x-sfg-local`.
+  const options = voices.map(({ identifier, name }, index) => ({
+    value: identifier,
+    label: name === identifier ? t('profileForm.voiceNumber', { number: index + 1 }) : name
+  }))
+  const selectedOption = options.find(({ value }) => value === ttsVoice) ?? options[0]
   const rateText = t('formats.rate', { rate: ttsRate })
 
   const selectVoice = (identifier) => {
@@ -41,23 +45,22 @@ export const VoiceFields = ({ fields: { language, ttsVoice, ttsRate }, onChange 
   return (
     <>
       <FieldRow>
-        <SelectField
-          label={t('profileForm.voice')}
-          valueLabel={voice.name}
-          options={voices.map(({ identifier, name }) => ({ value: identifier, label: name }))}
-          value={voice.identifier}
-          onSelect={selectVoice}
-        />
+        <SelectField label={t('profileForm.voice')} valueLabel={selectedOption.label} options={options} value={selectedOption.value} onSelect={selectVoice} />
         <View>
-          <Text variant='caption' color={colors.textSecondary} aria-hidden>{t('profileForm.speedValue', { rate: rateText })}</Text>
-          <RangeSlider label={t('profileForm.speed')} valueText={rateText} range={TTS_RATE_RANGE} value={ttsRate} onChange={(rate) => onChange({ ttsRate: rate })} onChangeEnd={requestPreview} style={styles.slider} />
+          <FieldLabel isCompact>{t('profileForm.speedValue', { rate: rateText })}</FieldLabel>
+          <RangeSlider
+            label={t('profileForm.speed')}
+            valueText={rateText}
+            range={TTS_RATE_RANGE}
+            value={ttsRate}
+            onChange={(rate) => onChange({ ttsRate: rate })}
+            onChangeEnd={requestPreview}
+          />
         </View>
       </FieldRow>
-      <Button variant='secondary' size='medium' icon={isSpeaking ? 'stop' : 'volume-high'} title={t(isSpeaking ? 'profileForm.stopPreview' : 'profileForm.playPreview')} onPress={isSpeaking ? stop : playPreview} />
+      {isSpeaking
+        ? <Button variant='secondary' size='medium' icon='stop' title={t('profileForm.stopPreview')} onPress={stop} />
+        : <Button variant='secondary' size='medium' icon='volume-high' title={t('profileForm.playPreview')} onPress={playPreview} />}
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  slider: { marginTop: 8 }
-})

@@ -28,7 +28,7 @@ export const createNewProfileFields = ({ avatar, language }) => ({ ...NEW_PROFIL
 export const pickProfileFields = (profile) =>
   Object.fromEntries(Object.keys(NEW_PROFILE_FIELDS).map((key) => [key, profile[key]]))
 
-export const normalizeName = (name) => name.normalize('NFC').replace(/\s+/g, ' ').trim()
+export const normalizeName = (name) => name.normalize('NFC').replace(/\p{Cf}/gu, '').replace(/\s+/g, ' ').trim()
 
 /** Returns `fields` with clean names. A blank `heroName` becomes the profile's `name`. */
 export const normalizeFields = (fields) => {

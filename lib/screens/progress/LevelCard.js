@@ -16,7 +16,8 @@ import { LevelHistory } from './LevelHistory'
 export const LevelCard = ({ profile, progress: { lexile, levelChanges } }) => {
   const { t } = useTranslation()
   const [isHistoryVisible, setIsHistoryVisible] = useState(false)
-  const stepCount = useWindowDimensions().width < layout.compactWidth ? 2 : 3
+  const { width, fontScale } = useWindowDimensions()
+  const stepCount = width < layout.compactWidth * fontScale ? 2 : 3
   const [latestChange] = levelChanges
 
   return (

@@ -27,7 +27,6 @@ export const ReportedStories = ({ profile }) => {
           <StoryRow story={story} hasDivider />
           <Button
             variant='text'
-            size='medium'
             icon='rotate-left'
             title={t('progress.restore')}
             accessibilityLabel={t('progress.restoreLabel', { title: story.title ?? t('common.untitledStory') })}

@@ -12,7 +12,7 @@ export const ShowMoreButton = ({ query }) => {
   return (
     <>
       {query.isFetchNextPageError && <FieldError message={getErrorMessage(query.error)} isCentered />}
-      <Button variant='text' size='medium' title={t('progress.showMore')} onPress={() => query.fetchNextPage()} isLoading={query.isFetchingNextPage} />
+      <Button variant='text' title={t('progress.showMore')} onPress={() => query.fetchNextPage()} isLoading={query.isFetchingNextPage} />
     </>
   )
 }

@@ -6,7 +6,9 @@ import { Text } from '../../components/Text'
 import { colors, tints } from '../../constants/colors'
 import { spacing } from '../../constants/layout'
 
-const MIN_CARD_WIDTH = 160
+// In a narrower window the picture goes above the figure, so that two cards still fit in a row.
+const MIN_INLINE_WINDOW_WIDTH = 375
+const MIN_CARD_WIDTH = 130
 
 export const StatGrid = ({ progress }) => {
   const { t } = useTranslation()
@@ -34,12 +36,14 @@ export const StatGrid = ({ progress }) => {
 
 const StatCard = ({ sprite, tint, value, label }) => {
   const { t } = useTranslation()
-  const { fontScale } = useWindowDimensions()
+  const { width, fontScale } = useWindowDimensions()
+  const isInline = width >= MIN_INLINE_WINDOW_WIDTH * fontScale
+
   return (
     <Card isPadded={false} style={[styles.card, { flexBasis: MIN_CARD_WIDTH * fontScale }]}>
-      <View accessible accessibilityLabel={t('formats.labelledValue', { label, value })} style={styles.stat}>
+      <View accessible accessibilityLabel={t('formats.labelledValue', { label, value })} style={isInline ? styles.inlineStat : styles.stackedStat}>
         <IconTile sprite={sprite} tint={tint} size={40} />
-        <View style={styles.texts}>
+        <View style={isInline && styles.inlineTexts}>
           <Text variant='heading'>{value}</Text>
           <Text variant='footnote' color={colors.textSecondary}>{label}</Text>
         </View>
@@ -52,6 +56,7 @@ const styles = StyleSheet.create({
   grid: { gap: spacing.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   card: { flexGrow: 1, flexShrink: 1 },
-  stat: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm, paddingLeft: 10, paddingRight: spacing.xxs },
-  texts: { flex: 1 }
+  stackedStat: { gap: spacing.xs, padding: spacing.sm },
+  inlineStat: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm, paddingLeft: 10, paddingRight: spacing.xxs },
+  inlineTexts: { flex: 1 }
 })

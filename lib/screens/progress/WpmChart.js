@@ -22,7 +22,10 @@ export const WpmChart = ({ points }) => {
   const [width, setWidth] = useState(0)
   const { left, coordinates, ticks, linePath, areaPath } = calculateChartLayout({ points, width, height: CHART_HEIGHT })
   const [first, last] = [points[0], points.at(-1)]
-  const labelledPoints = new Set([first, points[Math.floor(points.length / 2)], last])
+  const isDense = points.length > MAX_MARKED_POINT_COUNT
+  // The middle label is centered, which is the position of a point only if their count is odd or large.
+  const middle = isDense || points.length % 2 === 1 ? points[Math.floor(points.length / 2)] : first
+  const labelledPoints = new Set([first, middle, last])
   const [lastX, lastY] = coordinates.at(-1)
 
   const summary = t('progress.wpmSummary', {
@@ -51,14 +54,16 @@ export const WpmChart = ({ points }) => {
         ))}
         <Path d={areaPath} fill='url(#wpmArea)' />
         <Path d={linePath} fill='none' stroke={CHART_COLOR} strokeWidth={3} strokeLinejoin='round' strokeLinecap='round' />
-        {points.length <= MAX_MARKED_POINT_COUNT && coordinates.map(([x, y], index) => (
+        {!isDense && coordinates.map(([x, y], index) => (
           <Circle key={points[index].date} cx={x} cy={y} r={3.5} fill={colors.surface} stroke={CHART_COLOR} strokeWidth={2} />
         ))}
         <Circle cx={lastX} cy={lastY} r={5.5} fill={colors.surface} stroke={CHART_COLOR} strokeWidth={3} />
       </Svg>
       <View style={[styles.dates, { marginLeft: left - spacing.xxs }, points.length === 1 && styles.singleDate]}>
         {[...labelledPoints].map(({ date }) => (
-          <Text key={date} variant='footnote' color={colors.textSecondary}>{t('formats.shortDate', { date: parseLocalDate(date) })}</Text>
+          <Text key={date} variant='footnote' color={colors.textSecondary} maxFontSizeMultiplier={1.3}>
+            {t('formats.shortDate', { date: parseLocalDate(date) })}
+          </Text>
         ))}
       </View>
     </View>

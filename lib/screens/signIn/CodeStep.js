@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native'
 import { isOfflineError, useRequestCode, useVerifyCode } from '../../api'
 import { ActionBar } from '../../components/ActionBar'
 import { Button } from '../../components/Button'
-import { CodeInput } from '../../components/CodeInput'
+import { CODE_LENGTH, CodeInput } from '../../components/CodeInput'
 import { Illustration } from '../../components/Illustration'
 import { Screen } from '../../components/Screen'
 import { ScreenHeader } from '../../components/ScreenHeader'
@@ -16,7 +16,6 @@ import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { SignInError, UnreachableBanner } from './SignInError'
 import { useLockout } from './useLockout'
 
-const CODE_LENGTH = 6
 const TOP_SPACE_RATIO = 0.2
 
 export const CodeStep = ({ email, onBack }) => {
@@ -74,7 +73,6 @@ export const CodeStep = ({ email, onBack }) => {
       <CodeInput
         autoFocus
         label={t('signIn.codeLabel')}
-        length={CODE_LENGTH}
         value={code}
         hasError={lockout.isLocked || error?.code === 'invalid_code'}
         onChangeText={changeCode}

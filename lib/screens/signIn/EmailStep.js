@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { isOfflineError, useRequestCode, useSession } from '../../api'
 import { ActionBar } from '../../components/ActionBar'
 import { Button } from '../../components/Button'
-import { Icon } from '../../components/Icon'
+import { PrivacyPromise } from '../../components/PrivacyPromise'
 import { SceneScreen } from '../../components/SceneScreen'
 import { Text } from '../../components/Text'
 import { TextField } from '../../components/TextField'
@@ -74,12 +74,7 @@ export const EmailStep = ({ onCodeSent }) => {
         style={isCompact ? styles.compactField : styles.field}
       />
       <SignInError error={error} lockout={lockout} />
-      {!hasFieldError && (
-        <View style={styles.promise}>
-          <Icon name='shield-halved' size={15} color={colors.success} />
-          <Text variant='caption' color={colors.textSecondary} style={styles.promiseText}>{t('signIn.promise')}</Text>
-        </View>
-      )}
+      {!hasFieldError && <PrivacyPromise text={t('signIn.promise')} style={styles.promise} />}
     </SceneScreen>
   )
 }
@@ -101,6 +96,5 @@ const styles = StyleSheet.create({
   introduction: { maxWidth: 320, alignSelf: 'center', gap: spacing.xs },
   field: { marginTop: spacing.xl },
   compactField: { marginTop: spacing.sm },
-  promise: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: spacing.xs },
-  promiseText: { flexShrink: 1 }
+  promise: { marginTop: spacing.xs }
 })

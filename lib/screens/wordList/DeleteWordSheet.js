@@ -9,10 +9,15 @@ export const DeleteWordSheet = ({ profileId, word, isVisible, onClose }) => {
   const getErrorMessage = useErrorMessage()
   const deleteWord = useDeleteWord(profileId)
 
+  const close = () => {
+    deleteWord.reset()
+    onClose()
+  }
+
   return (
     <ConfirmationSheet
       isVisible={isVisible}
-      onClose={onClose}
+      onClose={close}
       sprite='input-latin-letters'
       tint={tints.purple}
       title={t('wordList.deleteTitle', { word: word.word })}

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native'
 import { Card } from '../../components/Card'
 import { Text } from '../../components/Text'
 import { TextField } from '../../components/TextField'
-import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { colors } from '../../constants/colors'
 import { spacing } from '../../constants/layout'
+import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { MAX_WORD_LENGTH } from './wordInput'
 
 /** `entry` is the result of `useWordEntry`. */
@@ -17,7 +17,7 @@ export const WordField = ({ entry: { text, words, errors, addedCount, changeText
   useAnnouncement(addedText)
 
   const counter = words.length === 1 && (
-    <Text variant='caption' color={colors.textSecondary}>
+    <Text variant='caption' color={colors.textSecondary} maxFontSizeMultiplier={1.3}>
       {t('formats.fraction', { value: [...words[0]].length, total: MAX_WORD_LENGTH })}
     </Text>
   )
@@ -37,6 +37,8 @@ export const WordField = ({ entry: { text, words, errors, addedCount, changeText
         onSubmitEditing={submit}
         returnKeyType='done'
         autoCapitalize='none'
+        // The keyboard's dictionary can be in another language than the stories.
+        autoCorrect={false}
       />
       {addedText && <Text variant='caption' color={colors.success} style={styles.note}>{addedText}</Text>}
       {!addedText && !hasErrors && <Text variant='footnote' color={colors.textSecondary} style={styles.note}>{t('wordList.fieldHint')}</Text>}

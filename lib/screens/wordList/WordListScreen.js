@@ -1,6 +1,6 @@
 import { Fragment, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { Keyboard, StyleSheet } from 'react-native'
 import { useWords } from '../../api'
 import { ActionBar } from '../../components/ActionBar'
 import { Button } from '../../components/Button'
@@ -34,9 +34,15 @@ const WordList = ({ profile, onBack }) => {
   const scrollRef = useRef(null)
   const wordsQuery = useWords(profile.id)
   const entry = useWordEntry(profile.id)
-  // `word` outlives `name`, so that a closing sheet keeps its content while it slides out.
   const [sheet, setSheet] = useState({ name: null, word: null })
-  const closeSheet = () => setSheet({ ...sheet, name: null })
+  // A definition can arrive while its sheet is open. A deleted word stays until its sheet has closed.
+  const selectedWord = wordsQuery.data?.find(({ id }) => id === sheet.word?.id) ?? sheet.word
+  const closeSheet = () => setSheet((current) => ({ ...current, name: null }))
+
+  const openSheet = (name, word) => {
+    Keyboard.dismiss()
+    setSheet({ name, word })
+  }
 
   const submitEntry = () => {
     scrollRef.current.scrollTo({ y: 0 })
@@ -70,8 +76,8 @@ const WordList = ({ profile, onBack }) => {
                   word={word}
                   profileLanguage={profile.language}
                   hasDivider={index > 0}
-                  onEdit={() => setSheet({ name: 'edit', word })}
-                  onDelete={() => setSheet({ name: 'delete', word })}
+                  onEdit={() => openSheet('edit', word)}
+                  onDelete={() => openSheet('delete', word)}
                 />
               ))}
             </Card>
@@ -79,10 +85,10 @@ const WordList = ({ profile, onBack }) => {
           </>
         )}
       </QueryBoundary>
-      {sheet.word && (
-        <Fragment key={sheet.word.id}>
-          <EditDefinitionSheet profileId={profile.id} word={sheet.word} isVisible={sheet.name === 'edit'} onClose={closeSheet} />
-          <DeleteWordSheet profileId={profile.id} word={sheet.word} isVisible={sheet.name === 'delete'} onClose={closeSheet} />
+      {selectedWord && (
+        <Fragment key={selectedWord.id}>
+          <EditDefinitionSheet profileId={profile.id} word={selectedWord} isVisible={sheet.name === 'edit'} onClose={closeSheet} />
+          <DeleteWordSheet profileId={profile.id} word={selectedWord} isVisible={sheet.name === 'delete'} onClose={closeSheet} />
         </Fragment>
       )}
       <UnsavedChangesGuard hasChanges={entry.words.length > 0} />

@@ -3,11 +3,13 @@ export const MAX_WORD_COUNT = 50
 
 const SEPARATOR_PATTERN = /[,;\t\r\n]/
 const LIST_MARKER_PATTERN = /^(?:\d+[.)]\s*|[•·*–-]\s+|•)/
+// Soft hyphens, zero-width spaces and direction marks, which come with text copied from a document.
+const INVISIBLE_PATTERN = /\p{Cf}/gu
 const WORD_PATTERN = /^[\p{L}\p{M} -]+$/u
 const LETTER_PATTERN = /\p{L}/u
 
 const normalizeEntry = (entry) =>
-  entry.normalize('NFC').replace(/[\u2010\u2011]/g, '-').replace(/\s+/g, ' ').trim().replace(LIST_MARKER_PATTERN, '')
+  entry.normalize('NFC').replace(INVISIBLE_PATTERN, '').replace(/[\u2010\u2011]/g, '-').replace(/\s+/g, ' ').trim().replace(LIST_MARKER_PATTERN, '')
 
 /** Splits typed or pasted `text` into distinct entries, without the numbers or bullets of a list. */
 export const splitWordInput = (text) => {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Button } from '../../components/Button'
-import { ConfirmationSheet } from '../../components/ConfirmationSheet'
+import { Confirmation } from '../../components/Confirmation'
 import { IconTile } from '../../components/IconTile'
 import { Text } from '../../components/Text'
 import { tints } from '../../constants/colors'
@@ -15,21 +15,20 @@ const NOTICE_ITEMS = [
 ]
 
 /** The notice before the account's first profile, whose creation records the consent. */
-export const ConsentSheet = ({ isVisible, onClose, onAgree, isLoading }) => {
+export const ConsentNotice = ({ onAgree, onCancel, isLoading }) => {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const isShort = useWindowDimensions().height < layout.compactHeight
 
   return (
-    <ConfirmationSheet
-      isVisible={isVisible}
-      onClose={onClose}
+    <Confirmation
       sprite={isShort ? undefined : 'shield'}
       tint={tints.blue}
       title={t('consent.title')}
       message={t('consent.message')}
       confirmLabel={t('consent.agree')}
       onConfirm={onAgree}
+      onCancel={onCancel}
       isLoading={isLoading}
     >
       <View style={styles.items}>
@@ -40,8 +39,8 @@ export const ConsentSheet = ({ isVisible, onClose, onAgree, isLoading }) => {
           </View>
         ))}
       </View>
-      <Button variant='text' size='medium' title={t('consent.readNotice')} onPress={() => navigation.navigate('Legal', { document: 'privacy' })} />
-    </ConfirmationSheet>
+      <Button variant='text' title={t('consent.readNotice')} onPress={() => navigation.navigate('Legal', { document: 'privacy' })} />
+    </Confirmation>
   )
 }
 
