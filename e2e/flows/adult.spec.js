@@ -1,4 +1,5 @@
 import { expect, SIGN_IN_CODE, test } from '../support'
+import { suspendAndResume } from '../support/adult'
 
 const SECONDS_PER_NODE = 50
 
@@ -139,10 +140,6 @@ test('a second adult adds a year with an emailed code', async ({ app, family, pa
 })
 
 test('the background closes the gate over an open sheet, and passing it resumes the edit', async ({ app, family, page, t }) => {
-  const setVisibility = state => page.evaluate(value => {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true })
-    document.dispatchEvent(new Event('visibilitychange'))
-  }, state)
   const profile = await family.createProfile({ lexile: 500 })
   await app.open(family)
   await openHub({ app, t })
@@ -150,8 +147,7 @@ test('the background closes the gate over an open sheet, and passing it resumes 
   await app.getButton(t('profileForm.raiseLevel')).click()
   await app.getButton(/^Birth year/).click()
 
-  await setVisibility('hidden')
-  await setVisibility('visible')
+  await suspendAndResume(page)
 
   await expect(page.getByRole('radio')).toHaveCount(0)
   await app.passGate()
@@ -161,8 +157,41 @@ test('the background closes the gate over an open sheet, and passing it resumes 
   expect(await family.request('GET', `/profiles/${profile.id}`)).toMatchObject({ lexile: 550, birthYear: 2017 })
 })
 
+test('cancelling the gate over an edited form asks first', async ({ app, family, page, t }) => {
+  await app.open(family)
+  await openHub({ app, t })
+  await app.getButton(t('profilePicker.addReader')).click()
+  await page.getByLabel(t('profileForm.name'), { exact: true }).fill('Maya')
+  await suspendAndResume(page)
+
+  await app.getButton(t('common.close')).click()
+  await app.getButton('Discard changes').click()
+
+  await expect(app.getButton(t('profilePicker.addFirstReader'))).toBeVisible()
+})
+
+test('a plan that lapses during the first profile keeps the input through a new purchase', async ({ app, family, page, t }) => {
+  await app.open(family)
+  await app.getButton(t('profilePicker.addFirstReader')).click()
+  await app.passGate()
+  await page.getByLabel(t('profileForm.name'), { exact: true }).fill('Maya')
+  await app.getButton(/^Birth year/).click()
+  await page.getByRole('radio', { name: '2018' }).click()
+  await family.setSubscription('family', 'expired')
+
+  await app.getButton(t('profileForm.create')).click()
+  await app.getButton(t('consent.agree')).click()
+  await app.getButton('See plans').click()
+  await app.getButton(t('paywall.action.subscribe')).click()
+  await app.getButton(t('profileForm.create')).click()
+  await app.getButton(t('consent.agree')).click()
+
+  await expect(app.getButton(/^Maya,/)).toBeVisible()
+})
+
 test('dragging the slider to its end sets the highest level', async ({ app, family, page, t }) => {
-  await family.createProfile({ lexile: 500 })
+  // At this level the thumb is in the center of the slider, where the drag starts.
+  await family.createProfile({ lexile: 750 })
   await app.open(family)
   await openHub({ app, t })
   await app.getButton(/^Profile and reading settings/).click()
