@@ -30,7 +30,10 @@ from storytrail.subscriptions.router import router as subscriptions_router
 
 MAX_BODY_BYTES = 64 * 1024
 
+# Routers are tried in order, so those with the most requests come first.
 ROUTERS = [
+    library_router,
+    stories_router,
     health.router,
     accounts_router,
     auth_router,
@@ -38,10 +41,8 @@ ROUTERS = [
     subscriptions_router,
     profiles_router,
     practice_words_router,
-    stories_router,
     quizzes_router,
     reading_sessions_router,
-    library_router,
     completion_router,
     progress_router,
     exports_router,

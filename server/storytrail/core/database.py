@@ -6,7 +6,8 @@ Statements on frequent paths are module constants with bound parameters, since b
 from contextlib import AbstractAsyncContextManager
 from typing import Any
 
-from sqlalchemy import URL, Executable, Result, make_url
+from sqlalchemy import URL, Executable, Result, event, make_url
+from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -16,6 +17,13 @@ from storytrail.core.settings import DatabaseSettings
 def build_driver_url(database_url: str) -> URL:
     """Select the psycopg driver for a plain postgresql:// or postgres:// address."""
     return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def _set_time_zone(connection: DBAPIConnection, _record: object) -> None:
+    """PostgreSQL renders timestamps inside JSON in the connection's time zone."""
+    cursor = connection.cursor()
+    cursor.execute("SET TIME ZONE 'UTC'")
+    cursor.close()
 
 
 class Database:
@@ -29,6 +37,7 @@ class Database:
             isolation_level="AUTOCOMMIT",
             skip_autocommit_rollback=True,
         )
+        event.listen(self.engine.sync_engine, "connect", _set_time_zone)
         self._transaction_sessions = async_sessionmaker(
             self.engine.execution_options(isolation_level="READ COMMITTED"),
             class_=AsyncSession,

@@ -3,7 +3,8 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Label, bindparam, exists, func, inspect, select, tuple_
+from pydantic import TypeAdapter
+from sqlalchemy import Label, Text, bindparam, cast, exists, func, inspect, select, tuple_
 from sqlmodel import col
 
 from storytrail.library.cursors import MAX_SORT_KEY, SortKey, decode_cursor, encode_cursor
@@ -27,8 +28,7 @@ _SORT_COLUMNS = (
     func.coalesce(Story.completed_at, Story.last_read_at),
     col(Story.id),
 )
-# Built once: constructing the statement would take longer than running it.
-_SELECT_PAGE = (
+_page = (
     select(
         *(
             column
@@ -48,7 +48,11 @@ _SELECT_PAGE = (
     )
     .order_by(*(column.desc() for column in _SORT_COLUMNS))
     .limit(bindparam("row_limit"))
+    .subquery()
 )
+# Parsing one JSON array costs less than converting each column of each row in Python.
+_SELECT_PAGE_JSON = select(cast(func.json_agg(_page.table_valued()), Text))
+_SUMMARY_LIST = TypeAdapter(list[StorySummary])
 
 
 async def list_stories(
@@ -62,11 +66,11 @@ async def list_stories(
         "row_limit": limit + 1,
         **(decode_cursor(cursor) if cursor else MAX_SORT_KEY)._asdict(),
     }
-    result = await context.database.execute(_SELECT_PAGE, **parameters)
-    names, rows = list(result.keys()), result.all()
-    if not rows:
+    page_json = (await context.database.execute(_SELECT_PAGE_JSON, **parameters)).scalar_one()
+    summaries = _SUMMARY_LIST.validate_json(page_json or "[]")
+    if not summaries:
         # Tells an empty page from a profile that the account does not have.
         async with context.database.read() as session:
             await get_owned_profile(session, account_id=account_id, profile_id=profile_id)
-    items = [StorySummary.model_validate(dict(zip(names, row, strict=True))) for row in rows[:limit]]
-    return StoryPage(items=items, next_cursor=encode_cursor(items[-1]) if len(rows) > limit else None)
+    items = summaries[:limit]
+    return StoryPage(items=items, next_cursor=encode_cursor(items[-1]) if len(summaries) > limit else None)

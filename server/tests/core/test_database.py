@@ -37,3 +37,11 @@ async def test_reads_share_no_transaction_on_a_connection_that_served_one(single
         second_id = await session.scalar(select_transaction_id)
 
     assert first_id != second_id
+
+
+async def test_connections_use_utc_whatever_the_default_time_zone(monkeypatch, single_connection_database):
+    monkeypatch.setenv("PGTZ", "Asia/Tokyo")
+
+    result = await single_connection_database.execute(select(func.current_setting("TimeZone")))
+
+    assert result.scalar_one() == "UTC"
