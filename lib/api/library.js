@@ -48,14 +48,16 @@ async function fetchStoryPage (session, { profileId, scope, cursor }) {
  * An infinite query whose `data` is a flat list of story summaries.
  *
  * @param {'library' | 'reported'} scope
+ * @param {{ subscribed?: boolean }} [options] While `subscribed` is false, the query neither renders nor refetches.
  */
-export function useStories (profileId, scope = 'library') {
+export function useStories (profileId, scope = 'library', { subscribed = true } = {}) {
   const session = useSessionContext()
   return useInfiniteQuery({
     ...cursorPagination,
     queryKey: queryKeys.stories(profileId, scope),
     queryFn: ({ pageParam }) => fetchStoryPage(session, { profileId, scope, cursor: pageParam }),
     select: SELECTORS[scope],
-    staleTime: 0
+    staleTime: 0,
+    subscribed
   })
 }
