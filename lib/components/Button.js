@@ -2,9 +2,11 @@ import { Button as ElementsButton } from '@rneui/themed'
 import { ActivityIndicator, StyleSheet } from 'react-native'
 import { colors } from '../constants/colors'
 import { layout, radii, shadow, spacing } from '../constants/layout'
-import { typography } from '../constants/typography'
+import { maxFontScales, typography } from '../constants/typography'
 import { Icon } from './Icon'
 import { Touchable } from './Touchable'
+
+const TITLE_PROPS = { maxFontSizeMultiplier: maxFontScales.control }
 
 const variants = {
   primary: { color: colors.textPrimary, backgroundColor: colors.primary, borderColor: colors.primaryBorder },
@@ -20,10 +22,12 @@ const variants = {
  * The app's button. A long `title` wraps. While `isLoading`, a spinner replaces the icon and presses are ignored.
  *
  * @param {'primary'|'secondary'|'dark'|'danger'|'pill'|'text'|'dangerText'} props.variant
+ * @param {boolean} props.isInert Disables the button without changing its look, for `useDoubleTapGuard`.
  * @param {'large'|'medium'} props.size Applies to the variants that have a border.
  */
 export const Button = ({
-  title, icon, onPress, variant = 'primary', size = 'large', isLoading = false, disabled = false, accessibilityLabel = title, style
+  title, icon, onPress, variant = 'primary', size = 'large', isLoading = false, disabled = false, isInert = false,
+  accessibilityLabel = title, style
 }) => {
   const { color, backgroundColor, borderColor } = variants[variant]
   const hasBorder = borderColor !== undefined
@@ -38,13 +42,15 @@ export const Button = ({
       icon={isLoading ? <ActivityIndicator aria-hidden color={contentColor} /> : iconElement}
       accessibilityLabel={accessibilityLabel}
       aria-busy={isLoading}
-      disabled={disabled}
+      disabled={disabled || isInert}
       onPress={isLoading ? undefined : onPress}
       style={styles.touchable}
       containerStyle={[style]}
       buttonStyle={[hasBorder ? styles[size] : styles.flat, styles[variant], { backgroundColor, borderColor }]}
       titleStyle={[hasBorder ? styles[`${size}Title`] : typography.label, { color }]}
-      disabledStyle={styles.disabled}
+      titleProps={TITLE_PROPS}
+      disabledStyle={disabled ? styles.disabled : { backgroundColor, borderColor }}
+      disabledTitleStyle={{ color: contentColor }}
     />
   )
 }

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { themes } from '../constants/themes'
+import { useAnnouncement } from '../hooks/useAnnouncement'
 import { EmptyState } from './EmptyState'
 import { Hero } from './Hero'
 import { Illustration } from './Illustration'
 import { StandingSprite } from './StandingSprite'
-import { useAnnouncement } from '../hooks/useAnnouncement'
 
 /** Tells the reader that a node or quiz could not be generated. RetryActions is its footer. */
 export const GenerationFailure = ({ theme, avatar, title, message, sprite = 'construction', style }) => {
   const { t } = useTranslation()
-  const heading = title ?? t('common.generationFailedTitle')
+  const heading = title ?? t('errors.generation_failed')
   useAnnouncement(heading)
 
   const illustration = (

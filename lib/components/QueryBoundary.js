@@ -26,7 +26,7 @@ export const QueryBoundary = ({ query, skeleton = <CardSkeletons />, isEmpty, em
       isSpoken={isSpoken}
       sprite={isOffline ? 'satellite-antenna' : 'construction'}
       tint={isOffline ? tints.blue : tints.orange}
-      title={t(isOffline ? 'common.offlineTitle' : 'common.errorTitle')}
+      title={t(isOffline ? 'errors.offline' : 'common.errorTitle')}
       message={t(isOffline ? 'common.offlineHint' : 'common.errorMessage')}
     >
       <Button variant='dark' icon='rotate-right' title={t('common.tryAgain')} isLoading={query.isFetching} onPress={() => query.refetch()} />

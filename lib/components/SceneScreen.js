@@ -8,6 +8,7 @@ import { ContentScrollView } from './ContentScrollView'
 
 const REFERENCE_WINDOW_HEIGHT = 844
 const MIN_SCENE_HEIGHT = 180
+const MIN_HEIGHT_BELOW_HEADER = 130
 const SCENE_GROWTH_RATIO = 0.85
 const SHEET_OVERLAP = 28
 
@@ -25,8 +26,8 @@ export const SceneScreen = ({
   const { height: windowHeight } = useWindowDimensions()
   const [isSceneHidden, setIsSceneHidden] = useState(false)
   const topInset = Math.max(insets.top, spacing.sm)
-  const visibleHeight = calculateSceneHeight(sceneHeight, windowHeight)
   const headerBottom = topInset + (header ? layout.headerHeight : 0)
+  const visibleHeight = Math.max(calculateSceneHeight(sceneHeight, windowHeight), headerBottom + MIN_HEIGHT_BELOW_HEADER)
 
   return (
     <KeyboardAvoidingView behavior='padding' style={[styles.screen, { backgroundColor }]}>
@@ -36,7 +37,7 @@ export const SceneScreen = ({
         ref={scrollRef}
         hasFooter={Boolean(footer)}
         bounces={false}
-        scrollEventThrottle={32}
+        scrollEventThrottle={16}
         onScroll={event => setIsSceneHidden(event.nativeEvent.contentOffset.y > visibleHeight - headerBottom)}
         contentContainerStyle={styles.scrollContent}
       >

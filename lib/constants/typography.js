@@ -21,6 +21,9 @@ export const typography = {
   choice: { fontFamily: fontFamilies.storyBold, fontSize: 18, lineHeight: 24 }
 }
 
+/** Limits of the system font scale. Text that starts large grows less, so that a word still fits a phone's line. */
+export const maxFontScales = { display: 1.4, title: 1.5, heading: 1.6, body: 2, control: 1.5, readerText: 1.5 }
+
 const readerFonts = {
   standard: {
     fontFamily: fontFamilies.story,
