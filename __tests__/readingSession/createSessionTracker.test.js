@@ -1,5 +1,7 @@
 import { createSessionTracker } from '../../lib/readingSession/createSessionTracker'
 
+jest.useFakeTimers()
+
 const advanceSeconds = seconds => jest.advanceTimersByTime(seconds * 1000)
 
 const startTracker = () => {
@@ -13,9 +15,6 @@ const startTracker = () => {
   }
   return { tracker, records, endSession }
 }
-
-beforeEach(() => jest.useFakeTimers())
-afterEach(() => jest.useRealTimers())
 
 describe('active time', () => {
   it('counts every gap of up to 60 s', () => {

@@ -75,12 +75,12 @@ test('story setup and loader', async ({ page, app, family, t, capture }) => {
   await app.getButton(t('common.close')).click()
   await openSetup()
   await submitSetup()
-  await app.getText(t('common.generationFailedTitle')).waitFor()
+  await app.getText(t('errors.generation_failed')).waitFor()
   await capture('story-failed')
 
   await page.route(NODES_URL, route => route.abort())
   await app.getButton(t('common.tryAgain')).click()
-  await app.getText(t('common.offlineTitle')).waitFor()
+  await app.getText(t('errors.offline')).waitFor()
   await capture('story-offline')
 
   await page.route(STORIES_URL, replyError(429, 'story_limit_reached'))

@@ -22,6 +22,6 @@ test('profile picker without data', async ({ page, app, family, t, capture }) =>
   await capture('profile-picker-loading')
 
   releaseRequests()
-  await app.getText(t('common.offlineTitle')).waitFor()
+  await app.getText(t('errors.offline')).waitFor()
   await capture('profile-picker-offline')
 })

@@ -1,4 +1,5 @@
 import { CommonActions, useNavigation } from '@react-navigation/native'
+import { useRef } from 'react'
 import { isPaymentRequiredError, useReadAgain } from '../api'
 import { useErrorMessage } from './useErrorMessage'
 
@@ -9,6 +10,8 @@ export const useStartReadAgain = story => {
   const navigation = useNavigation()
   const getErrorMessage = useErrorMessage()
   const { mutate, isPending, error } = useReadAgain()
+  // `isPending` would let through two taps that arrive before the next render.
+  const isInFlightRef = useRef(false)
 
   const openReader = copy => navigation.dispatch(state => {
     const routes = [
@@ -19,10 +22,12 @@ export const useStartReadAgain = story => {
   })
 
   const startReadAgain = () => {
-    if (isPending) return
+    if (isInFlightRef.current) return
+    isInFlightRef.current = true
     mutate(story.id, {
       onSuccess: openReader,
       onError: error => {
+        isInFlightRef.current = false
         if (isPaymentRequiredError(error)) navigation.navigate('Paywall')
       }
     })

@@ -6,13 +6,11 @@ import { getChoiceTypography, getReaderTypography } from '../constants/typograph
 // Choices and answers are bold and sit in narrow cards, so they grow less than the story text.
 const CHOICE_SCALES = { s: 1, m: 1, l: 1.1, xl: 1.2 }
 const EXPLANATION_SCALE = 0.9
-const NO_LIGATURES = ['no-common-ligatures']
 
 const scaleText = (style, scale) => ({
   ...style,
   fontSize: Math.round(style.fontSize * scale),
-  lineHeight: Math.round(style.lineHeight * scale),
-  fontVariant: NO_LIGATURES
+  lineHeight: Math.round(style.lineHeight * scale)
 })
 
 /** Returns the colors and fonts in which a story is shown to a profile, stable across renders. */
@@ -29,7 +27,7 @@ export const useStoryStyle = ({ theme }, { font, textSize }) => useMemo(() => {
     page: isDyslexic ? colors.backgroundDyslexic : colors.surface,
     boldFontFamily,
     wordGap,
-    text: { fontFamily, fontSize, lineHeight, color: colors.textPrimary, fontVariant: NO_LIGATURES },
+    text: { fontFamily, fontSize, lineHeight, color: colors.textPrimary },
     choiceText,
     explanationText: scaleText({ ...choiceText, fontFamily }, EXPLANATION_SCALE)
   }

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { QuizScreen } from '../../../lib/screens/quiz/QuizScreen'
 import { buildQuiz, createDeferred, replyError } from '../../support'
 import { press } from '../../support/actions'
+import { pressWhenEnabled } from '../../support/pressWhenEnabled'
 import { advanceSeconds, buildPath, renderStoryScreen } from '../../support/storyScreens'
 
 jest.useFakeTimers()
@@ -15,14 +16,14 @@ const renderQuiz = ({ quiz = buildQuiz(), ...options } = {}) =>
 
 it('confirms a correct answer with the explanation', async () => {
   await renderQuiz()
-  await press('Answer 1A')
+  await pressWhenEnabled('Answer 1A')
   expect(await screen.findByText('That’s right!')).toBeOnTheScreen()
   expect(screen.getByText('Explanation 1.')).toBeOnTheScreen()
 })
 
 it('marks an incorrect answer and the correct one', async () => {
   await renderQuiz()
-  await press('Answer 1C')
+  await pressWhenEnabled('Answer 1C')
   expect(await screen.findByText('Good try!')).toBeOnTheScreen()
   expect(screen.getByRole('button', { name: 'Answer 1C. Your answer, not right' })).toBeDisabled()
   expect(screen.getByRole('button', { name: 'Answer 1A. Right answer' })).toBeDisabled()
@@ -30,6 +31,7 @@ it('marks an incorrect answer and the correct one', async () => {
 
 it('keeps the first of two quick taps', async () => {
   const { server } = await renderQuiz()
+  await advanceSeconds(0.5)
   const options = ['Answer 1C', 'Answer 1A'].map(name => screen.getByRole('button', { name }))
   await act(async () => options.forEach(option => fireEvent.press(option)))
   await screen.findByText('Good try!')
@@ -38,16 +40,16 @@ it('keeps the first of two quick taps', async () => {
 
 it('moves on to the next question', async () => {
   await renderQuiz()
-  await press('Answer 1A')
-  await press('Next question')
+  await pressWhenEnabled('Answer 1A')
+  await pressWhenEnabled('Next question')
   expect(screen.getByRole('heading', { name: 'Question 2?' })).toBeOnTheScreen()
   expect(screen.queryByText('That’s right!')).toBeNull()
 })
 
 it('does not take a double tap on Next as an answer', async () => {
   await renderQuiz()
-  await press('Answer 1A')
-  await press('Next question')
+  await pressWhenEnabled('Answer 1A')
+  await pressWhenEnabled('Next question')
   expect(screen.getByRole('button', { name: 'Answer 2D' })).toBeDisabled()
   await advanceSeconds(0.5)
   expect(screen.getByRole('button', { name: 'Answer 2D' })).toBeEnabled()
@@ -55,8 +57,8 @@ it('does not take a double tap on Next as an answer', async () => {
 
 it('resumes at the first unanswered question and completes the story after the answers', async () => {
   const { server, navigation } = await renderQuiz({ quiz: buildQuiz({ answers: [0, 3] }) })
-  await press('Answer 3C')
-  await press('See how I did')
+  await pressWhenEnabled('Answer 3C')
+  await pressWhenEnabled('See how I did')
   expect(navigation.getCurrentRoute().name).toBe('StoryEnd')
   await waitFor(() => expect(server.getRequests(COMPLETION_ROUTE)).toHaveLength(1))
   const writes = server.requests.filter(({ method }) => method !== 'GET')
@@ -67,7 +69,7 @@ it('resumes at the first unanswered question and completes the story after the a
 it('uses the dyslexic font for the question, the answers and the explanation, offline too', async () => {
   const { server } = await renderQuiz({ profile: { font: 'dyslexic' } })
   await act(() => server.setOnline(false))
-  await press('Answer 1A')
+  await pressWhenEnabled('Answer 1A')
   expect(await screen.findByText('Explanation 1.')).toHaveStyle({ fontFamily: 'OpenDyslexic-Regular' })
   expect(screen.getByText('Question 1?')).toHaveStyle({ fontFamily: 'OpenDyslexic-Bold' })
   expect(screen.getByText('Answer 1B')).toHaveStyle({ fontFamily: 'OpenDyslexic-Bold' })

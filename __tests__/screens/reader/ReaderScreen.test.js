@@ -3,8 +3,9 @@ import { colors } from '../../../lib/constants/colors'
 import { ReaderScreen } from '../../../lib/screens/reader/ReaderScreen'
 import { buildNode, buildQuiz, buildWord, changeAppState, createDeferred, replyError } from '../../support'
 import { press } from '../../support/actions'
+import { pressWhenEnabled } from '../../support/pressWhenEnabled'
 import { createFakeSpeechEngine } from '../../support/fakeSpeechEngine'
-import { buildNodeResponse, buildPath, buildText, renderStoryScreen } from '../../support/storyScreens'
+import { advanceSeconds, buildNodeResponse, buildPath, buildText, renderStoryScreen } from '../../support/storyScreens'
 
 jest.useFakeTimers()
 
@@ -25,7 +26,7 @@ const storyWithPracticeWord = {
 describe('choosing', () => {
   it('shows the node that follows the choice and saves the position', async () => {
     const { server } = await renderReader({ routes: { [NODES_ROUTE]: nextNode } })
-    await press('Choice B: Climb the tree')
+    await pressWhenEnabled('Choice B: Climb the tree')
     expect(await screen.findByLabelText('The tree was tall.')).toBeOnTheScreen()
     expect(server.getRequests(NODES_ROUTE)[0].body).toEqual({ index: 1, choiceId: 'b' })
     await waitFor(() => expect(getSavedPosition(server)).toBe(1))
@@ -33,17 +34,26 @@ describe('choosing', () => {
 
   it('ignores a second tap and keeps the page while the request is pending', async () => {
     const { server } = await renderReader({ routes: { [NODES_ROUTE]: () => createDeferred().promise } })
-    const choices = screen.getAllByRole('button', { name: /^Choice/ })
+    const choices = await screen.findAllByRole('button', { name: /^Choice/, disabled: false })
     await act(async () => [choices[0], ...choices].forEach(choice => fireEvent.press(choice)))
     expect(server.getRequests(NODES_ROUTE)).toHaveLength(1)
     expect(choices[0]).toBeBusy()
     expect(screen.getByLabelText('Mia ran. The fox hid.')).toBeOnTheScreen()
   })
 
+  it('does not take the second tap of a double tap as a choice on the next page', async () => {
+    const { server } = await renderReader({ routes: { [NODES_ROUTE]: nextNode } })
+    await pressWhenEnabled(/^Choice A/)
+    await screen.findByLabelText('The tree was tall.')
+    await press(/^Choice A/)
+    await advanceSeconds(1)
+    expect(server.getRequests(NODES_ROUTE)).toHaveLength(1)
+  })
+
   it('keeps the page offline and repeats the same choice on Try again', async () => {
     const { server } = await renderReader({ routes: { [NODES_ROUTE]: nextNode } })
     await act(() => server.setOnline(false))
-    await press(/^Choice B/)
+    await pressWhenEnabled(/^Choice B/)
     expect(await screen.findByText(OFFLINE_MESSAGE)).toBeOnTheScreen()
     expect(screen.getByLabelText('Mia ran. The fox hid.')).toBeOnTheScreen()
 
@@ -55,16 +65,25 @@ describe('choosing', () => {
 
   it('continues with Try again after a failed generation', async () => {
     const { server } = await renderReader({ routes: { [NODES_ROUTE]: replyError(502, 'generation_failed') } })
-    await press(/^Choice A/)
+    await pressWhenEnabled(/^Choice A/)
     await screen.findByText(FAILURE_MESSAGE)
     server.setRoutes({ [NODES_ROUTE]: nextNode })
     await press('Try again')
     expect(await screen.findByLabelText('The tree was tall.')).toBeOnTheScreen()
   })
 
+  it('keeps the failure on screen, busy, while Try again is pending', async () => {
+    const { server } = await renderReader({ routes: { [NODES_ROUTE]: replyError(502, 'generation_failed') } })
+    await pressWhenEnabled(/^Choice A/)
+    await screen.findByText(FAILURE_MESSAGE)
+    server.setRoutes({ [NODES_ROUTE]: () => createDeferred().promise })
+    await press('Try again')
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeBusy()
+  })
+
   it('returns from the failure to the choices on Android back', async () => {
     const { navigation } = await renderReader({ routes: { [NODES_ROUTE]: replyError(502, 'generation_failed') } })
-    await press(/^Choice A/)
+    await pressWhenEnabled(/^Choice A/)
     await screen.findByText(FAILURE_MESSAGE)
     await act(async () => navigation.goBack())
     expect(screen.getByRole('button', { name: /^Choice B/ })).toBeEnabled()
@@ -72,14 +91,14 @@ describe('choosing', () => {
 
   it('leaves the failure for the Library', async () => {
     const { navigation } = await renderReader({ routes: { [NODES_ROUTE]: replyError(502, 'generation_failed') } })
-    await press(/^Choice A/)
+    await pressWhenEnabled(/^Choice A/)
     await press('Back to Library')
     expect(navigation.getCurrentRoute().name).toBe('Library')
   })
 
   it('opens the Paywall on a 402 and keeps the page', async () => {
     const { navigation } = await renderReader({ routes: { [NODES_ROUTE]: replyError(402, 'subscription_required') } })
-    await press(/^Choice A/)
+    await pressWhenEnabled(/^Choice A/)
     await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('Paywall'))
     await act(async () => navigation.goBack())
     expect(screen.getByRole('button', { name: /^Choice A/ })).toBeEnabled()
@@ -88,7 +107,7 @@ describe('choosing', () => {
   it('shows the stored path on a 409', async () => {
     const { server, story } = await renderReader({ routes: { [NODES_ROUTE]: replyError(409, 'choice_conflict') } })
     server.setRoutes({ 'GET /stories/:id': { ...story, nodes: buildPath(2) } })
-    await press(/^Choice B/)
+    await pressWhenEnabled(/^Choice B/)
     expect(await screen.findByLabelText('Text of page 2.')).toBeOnTheScreen()
   })
 
@@ -108,7 +127,7 @@ describe('position', () => {
     await press('Go back')
     expect(screen.getByLabelText('Text of page 2.')).toBeOnTheScreen()
     expect(screen.getByRole('button', { name: /^Choice B/ })).toBeDisabled()
-    await press(/^Choice A/)
+    await pressWhenEnabled(/^Choice A/)
     expect(screen.getByLabelText('Text of page 3.')).toBeOnTheScreen()
     expect(server.getRequests(NODES_ROUTE)).toEqual([])
   })
@@ -139,14 +158,14 @@ describe('the ending', () => {
   it('fetches the quiz while it is read and leads to it without completing the story', async () => {
     const { server, navigation } = await renderReader({ story, routes: { 'POST /stories/:id/quiz': buildQuiz() } })
     await waitFor(() => expect(server.getRequests('POST /stories/:id/quiz')).toHaveLength(1))
-    await press('Take the quiz')
+    await pressWhenEnabled('Take the quiz')
     expect(navigation.getCurrentRoute().name).toBe('Quiz')
     expect(server.getRequests('POST /stories/:id/completion')).toEqual([])
   })
 
   it('completes the story without a quiz when quizzes are off', async () => {
     const { server, navigation } = await renderReader({ story, profile: { quizzesOn: false } })
-    await press('Finish story')
+    await pressWhenEnabled('Finish story')
     expect(navigation.getCurrentRoute().name).toBe('StoryEnd')
     await waitFor(() => expect(server.getRequests('POST /stories/:id/completion')).toHaveLength(1))
     expect(server.getRequests('POST /stories/:id/quiz')).toEqual([])
@@ -211,6 +230,15 @@ describe('passage mode', () => {
     expect(screen.getByText('Word26')).toBeOnTheScreen()
   })
 
+  it('reopens at the passage where it was closed', async () => {
+    const { profile, story, unmount } = await renderReader(options)
+    await press('Next')
+    unmount()
+
+    await renderReader({ profile, story })
+    expect(screen.getByText('Word26')).toBeOnTheScreen()
+  })
+
   it('follows read-aloud into the next passage', async () => {
     const { speechEngine } = await renderReader(options)
     await press('Read to me')
@@ -225,6 +253,14 @@ describe('practice words', () => {
     fireEvent.press(screen.getByText('lantern'))
     expect(screen.getByText(word.definition)).toBeOnTheScreen()
     expect(screen.getByText('You have met this word in 3 stories')).toBeOnTheScreen()
+  })
+
+  it('keeps the word highlighted while its definition is open', async () => {
+    const { speechEngine } = await renderReader({ story: storyWithPracticeWord })
+    const wordElement = screen.getByText('lantern')
+    fireEvent.press(wordElement)
+    act(() => speechEngine.finish())
+    expect(wordElement).toHaveStyle({ color: colors.textPrimary })
   })
 
   it('offers the definition to a screen reader as an action of the paragraph', async () => {
@@ -250,6 +286,11 @@ describe('the dyslexic font', () => {
     expect(screen.getByText('She', options)).toHaveStyle({ fontFamily: 'OpenDyslexic-Regular', fontSize: 28 })
     expect(screen.getByText('Follow the fox', options)).toHaveStyle({ fontFamily: 'OpenDyslexic-Bold' })
     expect(screen.getByText(word.definition)).toHaveStyle({ fontFamily: 'OpenDyslexic-Regular', fontSize: 28 })
+  })
+
+  it('keeps the letters of fi and fl apart', async () => {
+    await renderReader({ profile, story: { nodes: [buildNode({ text: 'firefly' })] } })
+    expect(screen.getByText('f\u200Ciref\u200Cly')).toBeOnTheScreen()
   })
 
   it('lets a long word wrap within the line instead of clipping it', async () => {

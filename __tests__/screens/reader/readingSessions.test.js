@@ -4,6 +4,7 @@ import { useSessionRecovery } from '../../../lib/readingSession/useSessionStore'
 import { ReaderScreen } from '../../../lib/screens/reader/ReaderScreen'
 import { changeAppState, createDeferred, renderHookWithProviders } from '../../support'
 import { press } from '../../support/actions'
+import { pressWhenEnabled } from '../../support/pressWhenEnabled'
 import { advanceSeconds, buildNodeResponse, buildPath, buildText, renderStoryScreen } from '../../support/storyScreens'
 
 jest.useFakeTimers()
@@ -72,7 +73,7 @@ it('does not count the wait for the next node', async () => {
   const response = createDeferred()
   const { server } = await renderReader({ story: { nodes: buildPath(1, { text }) }, routes: { 'POST /stories/:id/nodes': () => response.promise } })
   await advanceSeconds(40)
-  await press(/^Choice A/)
+  await pressWhenEnabled(/^Choice A/)
   await advanceSeconds(20)
   await act(async () => response.resolve(buildNodeResponse({ index: 1 })))
   expect(await closeReader(server)).toMatchObject([{ activeSeconds: 40, wordsRead: 50 }])
@@ -101,7 +102,7 @@ it('counts neither the words nor the time of the node that Read again copied', a
 it('sends the session before the completion', async () => {
   const { server } = await renderReader({ profile: { quizzesOn: false }, story: { nodes: buildPath(1, { text, hasEnding: true }) } })
   await advanceSeconds(40)
-  await press('Finish story')
+  await pressWhenEnabled('Finish story')
   await advanceSeconds(1)
   const paths = server.requests.map(({ pathname }) => pathname.match(/reading-sessions|completion/)?.[0])
   expect(paths.filter(Boolean)).toEqual(['reading-sessions', 'completion'])

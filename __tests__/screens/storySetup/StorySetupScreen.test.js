@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 import { StorySetupScreen } from '../../../lib/screens/storySetup/StorySetupScreen'
 import { buildProfile, renderScreen } from '../../support'
 
@@ -24,6 +24,19 @@ it('replaces itself with the loader for the selected theme and length', async ()
     { name: 'Previous' },
     { name: 'StoryLoader', params: { profileId: profile.id, theme: 'jungle', lengthNodes: 12 } }
   ])
+})
+
+it('opens one loader on a double tap', async () => {
+  const { navigation } = await renderSetup()
+  const button = screen.getByRole('button', { name: 'Make my story' })
+  const routeKeys = []
+  await act(async () => {
+    for (let tapCount = 0; tapCount < 2; tapCount++) {
+      fireEvent.press(button)
+      routeKeys.push(navigation.getCurrentRoute().key)
+    }
+  })
+  expect(routeKeys[1]).toBe(routeKeys[0])
 })
 
 it('speaks a theme without selecting it', async () => {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import { useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
@@ -18,7 +19,8 @@ export const LibraryScreen = ({ navigation, route }) => {
   const { t } = useTranslation()
   const { data: profile } = useProfile(profileId)
   const { data: entitlement } = useEntitlement()
-  const storiesQuery = useStories(profileId)
+  // Each page turn in the Reader changes the list, which must not render again underneath it.
+  const storiesQuery = useStories(profileId, 'library', { subscribed: useIsFocused() })
   const [isPlanSheetVisible, setIsPlanSheetVisible] = useState(false)
   const hasStories = storiesQuery.data?.length > 0
 

@@ -5,6 +5,7 @@ import { SpokenOption } from '../../components/SpokenOption'
 import { Text } from '../../components/Text'
 import { colors } from '../../constants/colors'
 import { radii } from '../../constants/layout'
+import { breakLigatures } from '../../utils/breakLigatures'
 
 const RESULTS = {
   correct: { icon: 'check', color: colors.success, container: colors.successContainer, labelKey: 'quiz.correctOption' },
@@ -31,7 +32,7 @@ export const AnswerOption = ({ label, status, language, storyStyle, disabled, on
       <View style={[styles.mark, result && { backgroundColor: result.color, borderColor: result.color }]}>
         {result && <Icon name={result.icon} size={13} color={colors.textInverse} />}
       </View>
-      <Text color={result?.color} style={[storyStyle.choiceText, styles.label]}>{label}</Text>
+      <Text color={result?.color} style={[storyStyle.choiceText, styles.label]}>{breakLigatures(label)}</Text>
     </SpokenOption>
   )
 }

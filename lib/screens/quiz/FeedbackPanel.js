@@ -2,44 +2,51 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { ActionBar } from '../../components/ActionBar'
 import { Button } from '../../components/Button'
-import { SpeakerButton } from '../../components/SpeakerButton'
+import { SpokenHeading } from '../../components/SpokenHeading'
 import { Sprite } from '../../components/Sprite'
 import { Text } from '../../components/Text'
-import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { colors } from '../../constants/colors'
 import { layout, radii, spacing } from '../../constants/layout'
+import { useAnnouncement } from '../../hooks/useAnnouncement'
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard'
 
-const MAX_HEIGHT_RATIO = 0.28
+const MAX_EXPLANATION_HEIGHT_RATIO = 0.2
 const CORRECT = { titleKey: 'quiz.correctTitle', color: colors.success, container: colors.successContainer, sprite: 'glowing-star' }
 const INCORRECT = { titleKey: 'quiz.incorrectTitle', color: colors.primaryText, container: colors.primaryContainer, sprite: 'light-bulb' }
 
+/** The result of an answer with its explanation, which scrolls if it would leave no room for the options. */
 export const FeedbackPanel = ({ isCorrect, isLast, explanation, language, storyStyle, onContinue }) => {
   const { t } = useTranslation()
-  const { width, height } = useWindowDimensions()
+  const { height } = useWindowDimensions()
+  const isGuarded = useDoubleTapGuard()
   const { titleKey, color, container, sprite } = isCorrect ? CORRECT : INCORRECT
   const title = t(titleKey)
   useAnnouncement(title)
 
   return (
-    <View style={[styles.panel, { backgroundColor: container }]}>
-      <ActionBar>
-        <View style={styles.row}>
-          <SpeakerButton text={explanation} language={language} color={color} style={styles.speaker} />
-          <ScrollView style={[styles.text, { maxHeight: height * MAX_HEIGHT_RATIO }]}>
-            <Text variant='title' role='heading' color={color}>{title}</Text>
-            <Text accessibilityLanguage={language} style={storyStyle.explanationText}>{explanation}</Text>
-          </ScrollView>
-          {width >= layout.compactWidth && <Sprite name={sprite} size={56} />}
+    <ActionBar backgroundColor={container} style={styles.panel}>
+      <View>
+        <View style={styles.titleRow}>
+          <SpokenHeading text={title} spokenText={explanation} language={language} color={color} speakerColor={color} style={styles.title} />
+          <Sprite name={sprite} size={height < layout.compactHeight ? 32 : 44} />
         </View>
-        <Button icon={isLast ? 'trophy' : 'arrow-right'} title={t(isLast ? 'quiz.finish' : 'quiz.next')} onPress={onContinue} />
-      </ActionBar>
-    </View>
+        <ScrollView persistentScrollbar style={[styles.explanation, { maxHeight: height * MAX_EXPLANATION_HEIGHT_RATIO }]}>
+          <Text accessibilityLanguage={language} style={storyStyle.explanationText}>{explanation}</Text>
+        </ScrollView>
+      </View>
+      <Button
+        icon={isLast ? 'trophy' : 'arrow-right'}
+        title={t(isLast ? 'quiz.finish' : 'quiz.next')}
+        isInert={isGuarded}
+        onPress={onContinue}
+      />
+    </ActionBar>
   )
 }
 
 const styles = StyleSheet.create({
-  panel: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet, paddingTop: spacing.xs },
-  row: { flexDirection: 'row', alignItems: 'center', marginBottom: spacing.xxs, gap: spacing.xxs },
-  speaker: { marginLeft: -spacing.sm },
-  text: { flex: 1 }
+  panel: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+  titleRow: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
+  explanation: { flexGrow: 0, marginVertical: spacing.xxs }
 })

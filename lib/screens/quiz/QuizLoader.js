@@ -46,7 +46,7 @@ export const QuizLoader = ({ story, profile }) => {
             theme={story.theme}
             avatar={profile.avatar}
             sprite={isOfflineError(error) ? 'satellite-antenna' : 'construction'}
-            title={t(isOfflineError(error) ? 'common.offlineTitle' : 'quiz.failedTitle')}
+            title={t(isOfflineError(error) ? 'errors.offline' : 'quiz.failedTitle')}
             message={t('quiz.failedMessage')}
           />
         : <EmptyState isSpoken sprite='light-bulb' title={t('quiz.loadingTitle')} message={t('quiz.loadingMessage')} />}

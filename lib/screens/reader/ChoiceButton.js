@@ -6,8 +6,10 @@ import { SpokenOption } from '../../components/SpokenOption'
 import { Text } from '../../components/Text'
 import { colors } from '../../constants/colors'
 import { spacing } from '../../constants/layout'
+import { breakLigatures } from '../../utils/breakLigatures'
 
-export const ChoiceButton = ({ choice, index, language, storyStyle, isCompact, isSelected, isPending, disabled, onPress }) => {
+/** A choice. While `isGuarded` it ignores taps but looks no different. */
+export const ChoiceButton = ({ choice, index, language, storyStyle, isCompact, isSelected, isPending, isAvailable, isGuarded, onPress }) => {
   const { t } = useTranslation()
   const { accent, container } = storyStyle
   const isLoading = isSelected && isPending
@@ -24,7 +26,7 @@ export const ChoiceButton = ({ choice, index, language, storyStyle, isCompact, i
       aria-label={t(labelKey, { letter: CHOICE_LETTERS[index], label: choice.label })}
       aria-selected={isSelected}
       aria-busy={isLoading}
-      disabled={disabled}
+      disabled={!isAvailable || isGuarded}
       style={styles.button}
       onPress={onPress}
     >
@@ -37,8 +39,8 @@ export const ChoiceButton = ({ choice, index, language, storyStyle, isCompact, i
             backgroundColor={isSelected ? accent : container}
           />}
       <View style={styles.label}>
-        <Text color={disabled && !isSelected ? colors.textSecondary : colors.textPrimary} style={storyStyle.choiceText}>
-          {choice.label}
+        <Text color={isAvailable || isSelected ? colors.textPrimary : colors.textSecondary} style={storyStyle.choiceText}>
+          {breakLigatures(choice.label)}
         </Text>
         {choice.wasChosenBefore && (
           <View style={styles.mark}>
@@ -48,7 +50,7 @@ export const ChoiceButton = ({ choice, index, language, storyStyle, isCompact, i
         )}
       </View>
       {!isCompact && (
-        <Icon name={isSelected ? 'check' : 'chevron-right'} size={14} color={disabled ? colors.transparent : accent} />
+        <Icon name={isSelected ? 'check' : 'chevron-right'} size={14} color={isAvailable ? accent : colors.transparent} />
       )}
     </SpokenOption>
   )

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Hero } from '../../components/Hero'
 import { layout, spacing } from '../../constants/layout'
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard'
 import { ChoiceButton } from './ChoiceButton'
 import { PromptBanner } from './PromptBanner'
 
@@ -9,6 +10,7 @@ import { PromptBanner } from './PromptBanner'
 export const ChoicePanel = ({ story, node, avatar, storyStyle, selectedChoiceId, isPending, onChoose }) => {
   const { t } = useTranslation()
   const isCompact = useWindowDimensions().width < layout.compactWidth
+  const isGuarded = useDoubleTapGuard()
   const isDecided = node.chosenChoiceId !== null
   const promptKey = isDecided ? 'reader.decidedPrompt' : 'reader.choicePrompt'
 
@@ -27,7 +29,8 @@ export const ChoicePanel = ({ story, node, avatar, storyStyle, selectedChoiceId,
           isCompact={isCompact}
           isSelected={choice.id === selectedChoiceId}
           isPending={isPending}
-          disabled={isPending || (isDecided && choice.id !== selectedChoiceId)}
+          isAvailable={!isPending && (!isDecided || choice.id === selectedChoiceId)}
+          isGuarded={isGuarded}
           onPress={() => onChoose(choice.id)}
         />
       ))}
@@ -36,5 +39,5 @@ export const ChoicePanel = ({ story, node, avatar, storyStyle, selectedChoiceId,
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: spacing.sm, paddingHorizontal: layout.screenPadding, paddingTop: spacing.xs }
+  panel: { gap: spacing.sm, paddingHorizontal: layout.screenPadding, paddingVertical: spacing.xs }
 })

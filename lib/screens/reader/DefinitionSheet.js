@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { BottomSheet } from '../../components/BottomSheet'
@@ -9,21 +9,20 @@ import { Sprite } from '../../components/Sprite'
 import { Text } from '../../components/Text'
 import { colors } from '../../constants/colors'
 import { spacing } from '../../constants/layout'
+import { maxFontScales } from '../../constants/typography'
 
 const MASTERY_STORY_COUNT = 5
 
-/** Shows the definition of a practice word. It is open while `word` is defined. */
-export const DefinitionSheet = ({ word, language, storyStyle, onClose }) => {
-  // The content stays in place while the sheet slides out.
-  const [shownWord, setShownWord] = useState(word)
-  if (word && word !== shownWord) setShownWord(word)
-
+/** Shows the definition of a practice word. It is open while `word` is defined, and reports the height of its content. */
+export const DefinitionSheet = memo(function DefinitionSheet ({ word, language, storyStyle, onHeightChange, onClose }) {
   return (
     <BottomSheet isDimmed={false} isVisible={word !== undefined} backgroundColor={storyStyle.surface} onClose={onClose}>
-      {shownWord && <Definition word={shownWord} language={language} storyStyle={storyStyle} onClose={onClose} />}
+      <View onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}>
+        {word && <Definition word={word} language={language} storyStyle={storyStyle} onClose={onClose} />}
+      </View>
     </BottomSheet>
   )
-}
+})
 
 const Definition = ({ word, language, storyStyle, onClose }) => {
   const { t } = useTranslation()
@@ -35,13 +34,13 @@ const Definition = ({ word, language, storyStyle, onClose }) => {
     <View style={styles.content}>
       <View style={styles.row}>
         <SpeakerButton text={word.word} language={language} color={colors.textInverse} style={{ backgroundColor: accent }} />
-        <Text role='heading' style={[storyStyle.text, styles.word, { color: accent, fontFamily: storyStyle.boldFontFamily }]}>
+        <Text variant='display' role='heading' color={accent} accessibilityLanguage={language} style={[styles.word, { fontFamily: storyStyle.boldFontFamily }]}>
           {word.word}
         </Text>
       </View>
       <View style={styles.definitionRow}>
         <SpeakerButton text={definition} language={word.definition ? language : undefined} color={accent} style={styles.speaker} />
-        <Text style={[storyStyle.text, styles.fill]}>{definition}</Text>
+        <Text maxFontSizeMultiplier={maxFontScales.readerText} style={[storyStyle.text, styles.fill]}>{definition}</Text>
       </View>
       <View style={styles.row}>
         <Sprite name='star' size={24} />

@@ -4,10 +4,12 @@ import { Button } from '../../components/Button'
 import { SpeakerButton } from '../../components/SpeakerButton'
 import { Sprite } from '../../components/Sprite'
 import { layout, spacing } from '../../constants/layout'
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard'
 import { PromptBanner } from './PromptBanner'
 
 export const EndingPanel = ({ storyStyle, hasQuiz, onFinish }) => {
   const { t } = useTranslation()
+  const isGuarded = useDoubleTapGuard()
   const title = t(hasQuiz ? 'reader.startQuiz' : 'reader.finishStory')
 
   return (
@@ -17,14 +19,14 @@ export const EndingPanel = ({ storyStyle, hasQuiz, onFinish }) => {
       </PromptBanner>
       <View style={styles.row}>
         <SpeakerButton text={title} color={storyStyle.accent} style={styles.speaker} />
-        <Button variant='dark' icon={hasQuiz ? 'lightbulb' : 'trophy'} title={title} style={styles.button} onPress={onFinish} />
+        <Button variant='dark' icon={hasQuiz ? 'lightbulb' : 'trophy'} title={title} isInert={isGuarded} style={styles.button} onPress={onFinish} />
       </View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: spacing.sm, paddingHorizontal: layout.screenPadding, paddingTop: spacing.xs },
+  panel: { gap: spacing.sm, paddingHorizontal: layout.screenPadding, paddingVertical: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center' },
   speaker: { marginLeft: -spacing.sm, marginRight: spacing.xxs },
   button: { flex: 1 }

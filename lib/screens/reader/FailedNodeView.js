@@ -1,11 +1,12 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
+import { StyleSheet } from 'react-native'
 import { GenerationFailure } from '../../components/GenerationFailure'
 import { RetryActions } from '../../components/RetryActions'
 import { Screen } from '../../components/Screen'
 import { StoryHeader } from '../../components/StoryHeader'
 
-/** Shown when the next node could not be generated. Close and Android's back return to the page and its choices. */
-export const FailedNodeView = ({ story, profile, onRetry, onDismiss }) => {
+/** Covers the page when the next node could not be generated. Close and Android's back return to the page and its choices. */
+export const FailedNodeView = ({ theme, profile, isRetrying, onRetry, onDismiss }) => {
   const navigation = useNavigation()
 
   usePreventRemove(true, ({ data: { action } }) => {
@@ -15,10 +16,11 @@ export const FailedNodeView = ({ story, profile, onRetry, onDismiss }) => {
 
   return (
     <Screen
+      style={StyleSheet.absoluteFill}
       header={<StoryHeader profile={profile} onClose={onDismiss} />}
-      footer={<RetryActions onRetry={onRetry} onLeave={() => navigation.popTo('Library', { profileId: profile.id })} />}
+      footer={<RetryActions isLoading={isRetrying} onRetry={onRetry} onLeave={() => navigation.popTo('Library', { profileId: profile.id })} />}
     >
-      <GenerationFailure theme={story.theme} avatar={profile.avatar} />
+      <GenerationFailure theme={theme} avatar={profile.avatar} />
     </Screen>
   )
 }

@@ -31,8 +31,7 @@ export const PlaybackBar = ({
   ].filter(Boolean)
 
   return (
-    <ActionBar>
-      {isOffline && <StatusBanner isSpoken title={t('common.offlineTitle')} message={t('reader.positionSaved')} />}
+    <ActionBar accessory={isOffline && <StatusBanner isSpoken title={t('errors.offline')} message={t('reader.positionSaved')} />}>
       <View style={styles.row}>
         {onPrevious && (
           <IconButton icon='chevron-left' label={t('reader.previous')} disabled={requestStatus === 'pending'} onPress={onPrevious} />

@@ -11,7 +11,7 @@ const BANNER_HEIGHT = 72
 export const PromptBanner = ({ text, color, children }) => (
   <View style={[styles.banner, { backgroundColor: color }]}>
     <SpeakerButton text={text} color={colors.textInverse} style={styles.speaker} />
-    <Text variant='heading' role='heading' aria-live='polite' color={colors.textInverse} style={styles.text}>{text}</Text>
+    <Text variant='heading' role='heading' maxFontSizeMultiplier={1.3} aria-live='polite' color={colors.textInverse} style={styles.text}>{text}</Text>
     <View style={styles.picture}>{children}</View>
   </View>
 )

@@ -10,11 +10,11 @@ import { themes } from '../../constants/themes'
 const MemoizedScene = memo(Scene)
 
 /** The scene with the page below it, under a header that turns solid once the scene has scrolled away. */
-export const ReaderLayout = ({ theme, avatar, spriteId, storyStyle, scroll, header, footer, onActivity, children }) => {
-  const { contentRef, scrollViewProps, topInset, sceneHeight, isPastScene } = scroll
+export const ReaderLayout = ({ theme, avatar, spriteId, storyStyle, geometry, scroll, header, footer, onActivity, children }) => {
+  const { contentRef, scrollViewProps, isPastScene } = scroll
   const groundStyle = { backgroundColor: storyStyle.background }
 
-  const observeTouch = () => {
+  const handleTouchCapture = () => {
     onActivity()
     return false
   }
@@ -22,13 +22,13 @@ export const ReaderLayout = ({ theme, avatar, spriteId, storyStyle, scroll, head
   return (
     <View style={[styles.fill, groundStyle]}>
       <StatusBar style={isPastScene ? 'dark' : themes[theme].statusBarStyle} />
-      <View style={[styles.header, { paddingTop: topInset }, isPastScene && [styles.solidHeader, groundStyle]]}>
+      <View style={[styles.header, { paddingTop: geometry.topInset }, isPastScene && [styles.solidHeader, groundStyle]]}>
         {header}
       </View>
-      <View style={styles.fill} onStartShouldSetResponderCapture={observeTouch}>
-        <ContentScrollView hasFooter testID='reader-scroll' bounces={false} {...scrollViewProps}>
-          <View ref={contentRef} collapsable={false}>
-            <MemoizedScene theme={theme} avatar={avatar} spriteId={spriteId} height={sceneHeight} />
+      <View style={styles.fill} onStartShouldSetResponderCapture={handleTouchCapture}>
+        <ContentScrollView hasFooter testID='reader-scroll' bounces={false} contentContainerStyle={styles.grow} {...scrollViewProps}>
+          <View ref={contentRef} collapsable={false} style={styles.grow}>
+            <MemoizedScene theme={theme} avatar={avatar} spriteId={spriteId} height={geometry.cardTop + radii.card} />
             <View style={styles.page}>{children}</View>
           </View>
         </ContentScrollView>
@@ -40,6 +40,7 @@ export const ReaderLayout = ({ theme, avatar, spriteId, storyStyle, scroll, head
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   header: {
     position: 'absolute',
     top: 0,
@@ -51,5 +52,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none'
   },
   solidHeader: { borderColor: colors.divider, pointerEvents: 'auto' },
-  page: { ...contentColumn, marginTop: -radii.card, paddingBottom: spacing.lg }
+  page: { ...contentColumn, flexGrow: 1, marginTop: -radii.card, paddingBottom: spacing.sm }
 })

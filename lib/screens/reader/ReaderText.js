@@ -1,13 +1,15 @@
 import { memo, useCallback, useMemo, useSyncExternalStore } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import Animated, { FadeIn } from 'react-native-reanimated'
+import Animated, { FadeIn, ReduceMotion } from 'react-native-reanimated'
 import { spacing } from '../../constants/layout'
 import { durations } from '../../constants/motion'
 import { groupWords, joinWords, stripPunctuation } from '../../tts/splitWords'
 import { Word } from './Word'
 
-const PAGE_FADE = FadeIn.duration(durations.page)
+const PAGE_FADE = FadeIn.duration(durations.page).reduceMotion(ReduceMotion.Never)
+// About what a phone shows below the scene.
+const PARTIAL_WORD_COUNT = 50
 
 const attachPracticeWordId = (word, spans) => ({
   ...word,
@@ -17,12 +19,15 @@ const attachPracticeWordId = (word, spans) => ({
 /**
  * The story text, one component per word. A speech boundary re-renders only the word that loses the
  * highlight and the word that gains it.
- * @param {(element: ?object) => void} onSpokenWordChange Receives the element of the first highlighted word.
+ * @param {boolean} isPartial Renders only the paragraphs that start within `PARTIAL_WORD_COUNT` words.
+ * @param {number} [selectedWordIndex] Highlights this word instead of the spoken one.
+ * @param {(element: ?object) => void} onHighlightChange Receives the element of the first highlighted word.
  */
 export const ReaderText = memo(function ReaderText ({
-  words, practiceWordSpans, language, storyStyle, readAloud, onPracticeWordPress, onSpokenWordChange, onLayout
+  words, isPartial, selectedWordIndex, practiceWordSpans, language, storyStyle, readAloud, onPracticeWordPress, onHighlightChange, onLayout
 }) {
-  const highlight = useSyncExternalStore(readAloud.subscribe, readAloud.getHighlight)
+  const spokenRange = useSyncExternalStore(readAloud.subscribe, readAloud.getHighlight)
+  const highlight = selectedWordIndex === undefined ? spokenRange : { first: selectedWordIndex, last: selectedWordIndex }
   const paragraphs = useMemo(
     () => groupWords(words.map(word => attachPracticeWordId(word, practiceWordSpans)), 'paragraphIndex'),
     [words, practiceWordSpans]
@@ -30,22 +35,23 @@ export const ReaderText = memo(function ReaderText ({
 
   const onWordPress = useCallback(word => {
     readAloud.speakWord(word)
-    if (word.practiceWordId) onPracticeWordPress(word.practiceWordId)
+    if (word.practiceWordId) onPracticeWordPress(word)
   }, [readAloud, onPracticeWordPress])
 
-  const isHighlighted = paragraph => highlight?.first >= paragraph[0].index && highlight.first <= paragraph.at(-1).index
+  const visibleParagraphs = isPartial ? paragraphs.filter(([word]) => word.index - words[0].index < PARTIAL_WORD_COUNT) : paragraphs
+  const hasHighlight = paragraph => highlight?.first >= paragraph[0].index && highlight.first <= paragraph.at(-1).index
 
   return (
     <Animated.View entering={PAGE_FADE} style={styles.text} onLayout={onLayout}>
-      {paragraphs.map(paragraph => (
+      {visibleParagraphs.map(paragraph => (
         <Paragraph
           key={paragraph[0].index}
           words={paragraph}
-          highlight={isHighlighted(paragraph) ? highlight : null}
+          highlight={hasHighlight(paragraph) ? highlight : null}
           language={language}
           storyStyle={storyStyle}
           onWordPress={onWordPress}
-          onSpokenWordChange={onSpokenWordChange}
+          onHighlightChange={onHighlightChange}
         />
       ))}
     </Animated.View>
@@ -53,7 +59,7 @@ export const ReaderText = memo(function ReaderText ({
 })
 
 /** One element for a screen reader, which reaches the definitions through custom actions. */
-const Paragraph = memo(function Paragraph ({ words, highlight, language, storyStyle, onWordPress, onSpokenWordChange }) {
+const Paragraph = memo(function Paragraph ({ words, highlight, language, storyStyle, onWordPress, onHighlightChange }) {
   const { t } = useTranslation()
   const definitionActions = words.filter(word => word.practiceWordId).map(word => ({
     name: String(word.index),
@@ -72,9 +78,9 @@ const Paragraph = memo(function Paragraph ({ words, highlight, language, storySt
       {words.map(word => (
         <Word
           key={word.index}
-          ref={word.index === highlight?.first ? onSpokenWordChange : undefined}
+          ref={word.index === highlight?.first ? onHighlightChange : undefined}
           word={word}
-          isSpoken={word.index >= highlight?.first && word.index <= highlight.last}
+          isHighlighted={word.index >= highlight?.first && word.index <= highlight.last}
           storyStyle={storyStyle}
           onPress={onWordPress}
         />

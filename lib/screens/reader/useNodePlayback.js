@@ -1,24 +1,24 @@
-import { useCallback, useMemo, useState } from 'react'
+import { useCallback, useMemo } from 'react'
 import { splitWords } from '../../tts/splitWords'
 import { useReadAloud } from '../../tts/useReadAloud'
 import { splitPassages } from './splitPassages'
+import { usePassagePosition } from './usePassagePosition'
 
 /**
  * Returns the passage of `node` that is on screen, and its read-aloud. Outside passage mode the whole
  * node is one passage. Read-aloud continues across passages, and the screen follows it.
  * `goToPreviousPassage` and `goToNextPassage` are undefined where there is no such passage.
  */
-export const useNodePlayback = ({ node: { id: nodeId, text }, language, isPassageMode, tracker }) => {
+export const useNodePlayback = ({ node: { id: nodeId, text }, profile, language, tracker }) => {
   const words = useMemo(() => splitWords(text), [text])
-  const passages = useMemo(() => isPassageMode ? splitPassages(words) : [words], [words, isPassageMode])
-  const [position, setPosition] = useState({ nodeId, passageIndex: 0 })
-  if (position.nodeId !== nodeId) setPosition({ nodeId, passageIndex: 0 })
-  const passageIndex = position.nodeId === nodeId ? Math.min(position.passageIndex, passages.length - 1) : 0
+  const passages = useMemo(() => profile.passageMode ? splitPassages(words) : [words], [words, profile.passageMode])
+  const [storedPassageIndex, setPassageIndex] = usePassagePosition(profile.id, nodeId)
+  const passageIndex = Math.min(storedPassageIndex, passages.length - 1)
 
-  const showWord = useCallback(wordIndex => {
-    const index = passages.findIndex(passage => wordIndex <= passage.at(-1).index)
-    setPosition(current => current.passageIndex === index ? current : { nodeId, passageIndex: index })
-  }, [passages, nodeId])
+  const showWord = useCallback(
+    wordIndex => setPassageIndex(passages.findIndex(passage => wordIndex <= passage.at(-1).index)),
+    [passages, setPassageIndex]
+  )
 
   const { readAloud, status, hasVoice } = useReadAloud(words, language, {
     onSentenceStart: showWord,
@@ -27,7 +27,7 @@ export const useNodePlayback = ({ node: { id: nodeId, text }, language, isPassag
 
   const createPassageAction = index => passages[index] && (() => {
     readAloud.stop()
-    showWord(passages[index][0].index)
+    setPassageIndex(index)
   })
 
   return {

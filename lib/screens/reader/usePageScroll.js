@@ -1,32 +1,26 @@
 import { useCallback, useLayoutEffect, useRef, useState } from 'react'
-import { useWindowDimensions } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { layout, radii, spacing } from '../../constants/layout'
+import { radii } from '../../constants/layout'
 
-const SCENE_HEIGHT_RATIO = 0.315
-const MIN_SCENE_HEIGHT = 200
 const END_DISTANCE = 48
-// A spoken word that leaves the viewport is scrolled to this fraction of the viewport's height.
-const SPOKEN_WORD_POSITION = 0.25
+// A highlight that leaves the viewport is scrolled to this fraction of the viewport's height.
+const HIGHLIGHT_POSITION = 0.25
 // `scrollDown` moves by this fraction of the viewport, so that the last visible line stays in view.
 const SCROLL_STEP = 0.6
 
 /**
- * The scroll state of the Reader: the scene's height, whether the scene has left the viewport,
- * whether the end is in it, and keeping the spoken word in view. Text that scrolls out at the top
- * is reported to `tracker` as read. A new `passage` scrolls back to the top.
+ * The scroll state of the Reader: whether the scene has left the viewport, whether the end is in it, and
+ * keeping the highlighted word in view. Text that scrolls out at the top is reported to `tracker` as read.
+ * A new `passage` scrolls back to the top.
  */
-export const usePageScroll = (passage, tracker) => {
+export const usePageScroll = ({ passage, geometry: { headerHeight, cardTop }, tracker }) => {
   const scrollRef = useRef(null)
   const contentRef = useRef(null)
+  const highlightRef = useRef(null)
   const metricsRef = useRef({ offset: 0, viewportHeight: 0, contentHeight: 0, textTop: 0, textHeight: 0 })
   const [isPastScene, setIsPastScene] = useState(false)
   const [isEndVisible, setIsEndVisible] = useState(true)
   const animated = !useReducedMotion()
-  const topInset = Math.max(useSafeAreaInsets().top, spacing.sm)
-  const headerHeight = topInset + layout.headerHeight
-  const cardTop = topInset + Math.max(MIN_SCENE_HEIGHT, Math.round(useWindowDimensions().height * SCENE_HEIGHT_RATIO))
 
   const updateMetrics = changes => {
     const { offset, viewportHeight, contentHeight } = Object.assign(metricsRef.current, changes)
@@ -59,33 +53,40 @@ export const usePageScroll = (passage, tracker) => {
     Object.assign(metricsRef.current, { textTop: nativeEvent.layout.y, textHeight: nativeEvent.layout.height })
   }, [])
 
-  const revealElement = useCallback(element => {
-    element?.measureLayout(contentRef.current, (left, top, width, height) => {
+  /** Scrolls the highlighted word into the viewport, of which a sheet covers `coveredHeight` at the bottom. */
+  const revealHighlight = useCallback(coveredHeight => {
+    highlightRef.current?.measureLayout(contentRef.current, (left, top, width, lineHeight) => {
       const { offset, viewportHeight } = metricsRef.current
-      const isInView = top >= offset + headerHeight && top + height * 2 <= offset + viewportHeight
-      if (isInView) return
-      const y = top - headerHeight - (viewportHeight - headerHeight) * SPOKEN_WORD_POSITION
+      const visibleHeight = viewportHeight - headerHeight - coveredHeight
+      const visibleTop = top - offset - headerHeight
+      if (visibleTop >= 0 && visibleTop + 2 * lineHeight <= visibleHeight) return
+      const y = top - headerHeight - Math.max(0, visibleHeight - lineHeight) * HIGHLIGHT_POSITION
       scrollRef.current?.scrollTo({ y: Math.max(0, y), animated })
     })
   }, [headerHeight, animated])
 
+  const followHighlight = useCallback(element => {
+    highlightRef.current = element
+    revealHighlight(0)
+  }, [revealHighlight])
+
   useLayoutEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0, animated: false })
+    scrollRef.current.scrollTo({ y: 0, animated: false })
   }, [passage])
 
   return {
-    topInset,
-    sceneHeight: cardTop + radii.card,
     isPastScene,
     isEndVisible,
     contentRef,
     onTextLayout,
-    revealElement,
+    followHighlight,
+    revealHighlight,
     scrollToEnd,
     scrollDown,
     scrollViewProps: {
       ref: scrollRef,
-      scrollEventThrottle: 32,
+      // A larger value can drop the last event of a scroll on a phone.
+      scrollEventThrottle: 16,
       onScroll,
       onLayout: onViewportLayout,
       onContentSizeChange: (width, contentHeight) => updateMetrics({ contentHeight })

@@ -1,13 +1,14 @@
-import { useNavigation } from '@react-navigation/native'
-import { useEffect } from 'react'
+import { useCallback, useEffect } from 'react'
 import { useGenerateQuiz } from '../../api'
 import { useFinishStory } from '../../hooks/useFinishStory'
+import { useReplaceScreen } from '../../hooks/useReplaceScreen'
 
 /** Leads from the ending to the Quiz or to Story End. The quiz is fetched while the ending is read. */
 export const useStoryEnding = ({ story, profile, node, tracker }) => {
-  const navigation = useNavigation()
+  const { id: storyId, profileId } = story
+  const replaceScreen = useReplaceScreen()
   const finishStory = useFinishStory(story)
-  const { mutate: generateQuiz } = useGenerateQuiz(story.id)
+  const { mutate: generateQuiz } = useGenerateQuiz(storyId)
 
   const hasQuiz = profile.quizzesOn && story.status !== 'completed'
   const shouldPrefetchQuiz = hasQuiz && node.isEnding && !story.quiz
@@ -15,11 +16,11 @@ export const useStoryEnding = ({ story, profile, node, tracker }) => {
     if (shouldPrefetchQuiz) generateQuiz()
   }, [shouldPrefetchQuiz, generateQuiz])
 
-  const finish = () => {
+  const finishReading = useCallback(() => {
     tracker.endSession()
-    if (hasQuiz) navigation.replace('Quiz', { profileId: profile.id, storyId: story.id })
+    if (hasQuiz) replaceScreen('Quiz', { profileId, storyId })
     else finishStory()
-  }
+  }, [tracker, hasQuiz, replaceScreen, finishStory, profileId, storyId])
 
-  return { hasQuiz, finish }
+  return { hasQuiz, finishReading }
 }

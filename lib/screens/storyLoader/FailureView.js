@@ -6,12 +6,12 @@ import { RetryActions } from '../../components/RetryActions'
 import { Screen } from '../../components/Screen'
 
 const FAILURES_BY_CODE = {
-  offline: { sprite: 'satellite-antenna', titleKey: 'common.offlineTitle', messageKey: 'common.offlineHint', canRetry: true },
+  offline: { sprite: 'satellite-antenna', titleKey: 'errors.offline', messageKey: 'common.offlineHint', canRetry: true },
   story_limit_reached: { sprite: 'books', titleKey: 'storyLoader.limitTitle', messageKey: 'storyLoader.limitMessage', canRetry: false },
   profile_not_in_plan: { sprite: 'locked', titleKey: 'common.askGrownUp', messageKey: 'common.notInPlanMessage', canRetry: false }
 }
 
-const DEFAULT_FAILURE = { sprite: 'construction', titleKey: 'common.generationFailedTitle', messageKey: 'storyLoader.failedMessage', canRetry: true }
+const DEFAULT_FAILURE = { sprite: 'construction', titleKey: 'errors.generation_failed', messageKey: 'storyLoader.failedMessage', canRetry: true }
 
 export const FailureView = ({ header, error, theme, avatar, onRetry, onLeave }) => {
   const { t } = useTranslation()

@@ -5,24 +5,32 @@ import { IconButton } from '../../components/IconButton'
 import { SpeakerButton } from '../../components/SpeakerButton'
 import { Text } from '../../components/Text'
 import { spacing } from '../../constants/layout'
+import { maxFontScales } from '../../constants/typography'
 import { groupWords, joinWords, splitWords } from '../../tts/splitWords'
 
-export const NodeTextSheet = ({ isVisible, node, language, storyStyle, onClose }) => {
+/** Shows the text of a node. It is open while `node` is not null. */
+export const NodeTextSheet = ({ node, language, storyStyle, onClose }) => (
+  <BottomSheet isVisible={node !== null} backgroundColor={storyStyle.surface} onClose={onClose}>
+    {node && <NodeText node={node} language={language} storyStyle={storyStyle} onClose={onClose} />}
+  </BottomSheet>
+)
+
+const NodeText = ({ node, language, storyStyle, onClose }) => {
   const { t } = useTranslation()
   const title = t('storyPath.page', { number: node.index + 1 })
   const paragraphs = groupWords(splitWords(node.text), 'paragraphIndex').map(joinWords)
 
   return (
-    <BottomSheet isVisible={isVisible} backgroundColor={storyStyle.surface} onClose={onClose}>
+    <>
       <View style={styles.titleRow}>
         <SpeakerButton text={node.text} label={title} language={language} color={storyStyle.accent} style={styles.speaker} />
         <Text variant='title' role='heading' color={storyStyle.accent} style={styles.title}>{title}</Text>
         <IconButton icon='xmark' variant='filled' label={t('common.done')} onPress={onClose} />
       </View>
       {paragraphs.map((paragraph, index) => (
-        <Text key={index} accessibilityLanguage={language} style={[storyStyle.text, styles.paragraph]}>{paragraph}</Text>
+        <Text key={index} accessibilityLanguage={language} maxFontSizeMultiplier={maxFontScales.readerText} style={[storyStyle.text, styles.paragraph]}>{paragraph}</Text>
       ))}
-    </BottomSheet>
+    </>
   )
 }
 

@@ -14,7 +14,7 @@ export const StoryPathMap = ({ story, avatar, accent, onNodePress }) => {
   return (
     <View style={styles.map} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       {story.nodes.map(node => {
-        const stepProps = { node, width, accent, isMirrored: node.index % 2 === 1, onPress: () => onNodePress(node.index) }
+        const stepProps = { node, width, accent, isMirrored: node.index % 2 === 1, onPress: () => onNodePress(node) }
         return node.chosenChoiceId === null
           ? <FinalStep key={node.id} theme={story.theme} avatar={avatar} {...stepProps} />
           : <DecisionStep key={node.id} {...stepProps} />

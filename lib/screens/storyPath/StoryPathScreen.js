@@ -26,7 +26,7 @@ export const StoryPathScreen = ({ navigation, route: { params } }) => (
 const StoryPath = ({ story, profile, isReadOnly, navigation }) => {
   const { t } = useTranslation()
   const storyStyle = useStoryStyle(story, profile)
-  const [openedNode, setOpenedNode] = useState({ index: 0, isVisible: false })
+  const [openedNode, setOpenedNode] = useState(null)
   const leaveStory = () => isReadOnly ? navigation.goBack() : navigation.popTo('Library', { profileId: profile.id })
 
   return (
@@ -48,21 +48,8 @@ const StoryPath = ({ story, profile, isReadOnly, navigation }) => {
         <Text variant='label' color={storyStyle.accent} style={styles.title}>{story.title ?? t('common.untitledStory')}</Text>
         {!story.reportedAt && <ReportStoryButton story={story} onReported={leaveStory} />}
       </View>
-      <StoryPathMap
-        story={story}
-        avatar={profile.avatar}
-        accent={storyStyle.accent}
-        onNodePress={index => setOpenedNode({ index, isVisible: true })}
-      />
-      {story.nodes.length > 0 && (
-        <NodeTextSheet
-          isVisible={openedNode.isVisible}
-          node={story.nodes[openedNode.index]}
-          language={story.language}
-          storyStyle={storyStyle}
-          onClose={() => setOpenedNode({ ...openedNode, isVisible: false })}
-        />
-      )}
+      <StoryPathMap story={story} avatar={profile.avatar} accent={storyStyle.accent} onNodePress={setOpenedNode} />
+      <NodeTextSheet node={openedNode} language={story.language} storyStyle={storyStyle} onClose={() => setOpenedNode(null)} />
     </Screen>
   )
 }
@@ -72,11 +59,11 @@ const ReadAgainBar = ({ story, storyStyle }) => {
   const { startReadAgain, isPending, errorMessage } = useStartReadAgain(story)
   return (
     <ActionBar
-      speakerText={errorMessage ? undefined : t('storyPath.readAgain')}
+      accessory={errorMessage && <StatusBanner isSpoken title={errorMessage} />}
+      speakerText={t('storyPath.readAgain')}
       speakerColor={storyStyle.accent}
       backgroundColor={`${storyStyle.accent}2B`}
     >
-      {errorMessage && <StatusBanner isSpoken title={errorMessage} />}
       <Button icon='rotate-right' title={t('storyPath.readAgain')} isLoading={isPending} onPress={startReadAgain} />
     </ActionBar>
   )

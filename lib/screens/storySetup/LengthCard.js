@@ -26,7 +26,7 @@ export const LengthCard = ({ name, nodeCount, books, theme, isSelected, onPress 
       <View style={styles.books}>
         {books.map(book => <Sprite key={book} name={book} size={34} style={styles.book} />)}
       </View>
-      <Text variant='label' align='center'>{label}</Text>
+      <Text variant='label' numberOfLines={1} adjustsFontSizeToFit align='center'>{label}</Text>
       <Text variant='caption' color={colors.textSecondary} align='center'>{pages}</Text>
       {isSelected && <CheckMark color={accent} style={styles.checkMark} />}
     </Touchable>

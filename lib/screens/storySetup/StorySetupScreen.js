@@ -1,6 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useProfile } from '../../api'
 import { ActionBar } from '../../components/ActionBar'
 import { Button } from '../../components/Button'
@@ -10,6 +11,7 @@ import { ScreenHeader } from '../../components/ScreenHeader'
 import { SpokenHeading } from '../../components/SpokenHeading'
 import { spacing } from '../../constants/layout'
 import { themeIds } from '../../constants/themes'
+import { useReplaceScreen } from '../../hooks/useReplaceScreen'
 import { useTileWidth } from '../../hooks/useTileWidth'
 import { LengthCard } from './LengthCard'
 import { ThemeCard } from './ThemeCard'
@@ -21,7 +23,7 @@ const LENGTHS = [
 ]
 
 // The covers take the height that remains, so that the lengths show without scrolling where they can.
-const HEIGHT_WITHOUT_COVERS = 560
+const HEIGHT_WITHOUT_COVERS = 506
 const THEME_ROW_COUNT = 3
 const MIN_COVER_HEIGHT = 54
 const MAX_COVER_HEIGHT_RATIO = 0.7
@@ -30,8 +32,10 @@ export const StorySetupScreen = ({ navigation, route }) => {
   const { profileId } = route.params
   const { t } = useTranslation()
   const { data: profile } = useProfile(profileId)
+  const replaceScreen = useReplaceScreen()
   const cardWidth = useTileWidth(2, spacing.sm)
-  const freeRowHeight = (useWindowDimensions().height - HEIGHT_WITHOUT_COVERS) / THEME_ROW_COUNT
+  const insets = useSafeAreaInsets()
+  const freeRowHeight = (useWindowDimensions().height - Math.max(insets.top + insets.bottom, spacing.xxl) - HEIGHT_WITHOUT_COVERS) / THEME_ROW_COUNT
   const coverHeight = Math.round(Math.max(MIN_COVER_HEIGHT, Math.min(freeRowHeight, cardWidth * MAX_COVER_HEIGHT_RATIO)))
   const [theme, setTheme] = useState(themeIds[0])
   const [lengthNodes, setLengthNodes] = useState(LENGTHS[0].nodeCount)
@@ -49,7 +53,7 @@ export const StorySetupScreen = ({ navigation, route }) => {
       )}
       footer={(
         <ActionBar speakerText={t('storySetup.submit')}>
-          <Button icon='wand-magic-sparkles' title={t('storySetup.submit')} onPress={() => navigation.replace('StoryLoader', { profileId, theme, lengthNodes })} />
+          <Button icon='wand-magic-sparkles' title={t('storySetup.submit')} onPress={() => replaceScreen('StoryLoader', { profileId, theme, lengthNodes })} />
         </ActionBar>
       )}
     >

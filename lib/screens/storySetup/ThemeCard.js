@@ -26,7 +26,7 @@ export const ThemeCard = ({ theme, width, coverHeight, isSelected, onPress }) =>
         <View style={[styles.surface, isSelected && { backgroundColor: accent }]}>
           <StoryCover theme={theme} width={width} height={coverHeight} radius={0} />
           <View style={[styles.label, hasVoice && styles.labelBesideSpeaker]}>
-            <Text variant='heading' color={labelColor} style={width < NARROW_CARD_WIDTH && styles.narrowName}>{name}</Text>
+            <Text variant='heading' numberOfLines={1} adjustsFontSizeToFit color={labelColor} style={width < NARROW_CARD_WIDTH && styles.narrowName}>{name}</Text>
           </View>
         </View>
         {isSelected && <View style={[styles.outline, { borderColor: accent }]} />}
