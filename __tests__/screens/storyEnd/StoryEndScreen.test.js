@@ -3,6 +3,7 @@ import { ReaderScreen } from '../../../lib/screens/reader/ReaderScreen'
 import { StoryEndScreen } from '../../../lib/screens/storyEnd/StoryEndScreen'
 import { buildQuiz, buildStory, buildWord, replyError } from '../../support'
 import { press } from '../../support/actions'
+import { pressWhenEnabled } from '../../support/pressWhenEnabled'
 import { advanceSeconds, buildPath, buildText, renderStoryScreen } from '../../support/storyScreens'
 
 jest.useFakeTimers()
@@ -39,7 +40,7 @@ it('includes the session of a story that was finished offline', async () => {
   })
   await act(() => server.setOnline(false))
   await advanceSeconds(50)
-  await press('Finish story')
+  await pressWhenEnabled('Finish story')
   expect(await screen.findByLabelText('120 words/min')).toBeOnTheScreen()
   expect(screen.getByLabelText('1 minute')).toBeOnTheScreen()
 })

@@ -8,6 +8,11 @@ it('divides the total words by the total minutes', () => {
   expect(calculateStoryFigures(buildStory({ sessions }))).toMatchObject({ wpm: 100, minutes: 4 })
 })
 
+it('counts the words of the sessions, so that words, minutes and WPM agree', () => {
+  const story = buildStory({ nodes: [buildNode({ wordCount: 800 })], sessions: [buildSession(300, 180)] })
+  expect(calculateStoryFigures(story)).toMatchObject({ wordCount: 300, minutes: 3, wpm: 100 })
+})
+
 it.each([
   ['faster than 400 WPM', buildSession(401, 60)],
   ['with half of its words heard', buildSession(150, 60, 75)],

@@ -7,19 +7,19 @@ import { colors } from '../../constants/colors'
 import { spacing } from '../../constants/layout'
 
 export const FiguresCard = ({ figures: { wordCount, minutes, wpm, quizScore, questionCount }, backgroundColor }) => {
-  const { t, i18n } = useTranslation()
-  const numberFormat = new Intl.NumberFormat(i18n.language)
+  const { t } = useTranslation()
+  const formatNumber = value => t('formats.number', { value })
 
   return (
     <Card backgroundColor={backgroundColor} style={styles.card}>
-      <Figure sprite='open-book' value={numberFormat.format(wordCount)} unit={t('storyEnd.words', { count: wordCount })} />
+      <Figure sprite='open-book' value={formatNumber(wordCount)} unit={t('storyEnd.words', { count: wordCount })} />
       <Figure
         sprite='stopwatch'
-        value={minutes === 0 ? '<1' : numberFormat.format(minutes)}
+        value={minutes === 0 ? '<1' : formatNumber(minutes)}
         unit={t('storyEnd.minutes', { count: Math.max(1, minutes) })}
       />
-      <Figure sprite='high-voltage' value={wpm === null ? '–' : numberFormat.format(wpm)} unit={t('storyEnd.wpm')} />
-      {quizScore !== null && <Figure sprite='bullseye' value={`${quizScore}/${questionCount}`} unit={t('storyEnd.quiz')} />}
+      <Figure sprite='high-voltage' value={wpm === null ? t('formats.missing') : formatNumber(wpm)} unit={t('storyEnd.wpm')} />
+      {quizScore !== null && <Figure sprite='bullseye' value={t('formats.fraction', { value: quizScore, total: questionCount })} unit={t('storyEnd.quiz')} />}
     </Card>
   )
 }

@@ -18,7 +18,8 @@ export const calculateStoryFigures = ({ nodes, sessions, quiz, practiceWords }) 
   const metWordIds = new Set(newNodes.flatMap(node => node.practiceWordSpans.map(span => span.wordId)))
 
   return {
-    wordCount: sumBy(newNodes, 'wordCount'),
+    // A story that was passed too quickly to record any words still had all of its nodes moved past.
+    wordCount: sumBy(sessions, 'wordsRead') || sumBy(newNodes, 'wordCount'),
     minutes: Math.round(sumBy(sessions, 'activeSeconds') / 60),
     wpm: measuredSessions.length > 0 ? Math.round(calculateWpm(measuredSessions)) : null,
     quizScore: quiz?.score ?? null,
