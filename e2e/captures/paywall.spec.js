@@ -10,6 +10,10 @@ test('first offer and checkout results', async ({ app, capture, newFamily, page,
   await app.getButton(t('account.delete')).scrollIntoViewIfNeeded()
   await capture('paywall-links')
 
+  await app.getButton(t('paywall.restore')).click()
+  await expect(app.getText(t('paywall.outcome.not_found.title'))).toBeVisible()
+  await capture('paywall-nothing-to-restore')
+
   await chooseInDevMenu(page, 'Store: refuse')
   await purchaseButton.click()
   await expect(app.getText(t('errors.purchase_refused'))).toBeVisible()

@@ -1,4 +1,4 @@
-import { expect, SIGN_IN_CODE, test } from '../support'
+import { API_URL, expect, SIGN_IN_CODE, test } from '../support'
 import { suspendAndResume } from '../support/adult'
 
 const SECONDS_PER_NODE = 50
@@ -169,6 +169,29 @@ test('cancelling the gate over an edited form asks first', async ({ app, family,
 
   await expect(app.getButton(t('profilePicker.addFirstReader'))).toBeVisible()
 })
+
+for (const [interruption, interrupt] of [
+  ['the gate has closed', ({ page }) => suspendAndResume(page)],
+  ['Back was pressed', ({ app, t }) => app.getButton(t('common.back')).click()]
+]) {
+  test(`a slow save that completes after ${interruption} returns to the picker`, async ({ app, family, page, t }) => {
+    const profile = await family.createProfile()
+    let releaseSave
+    const release = new Promise(resolve => { releaseSave = resolve })
+    await page.route(`${API_URL}/profiles/${profile.id}`, route => release.then(() => route.fallback()))
+    await app.open(family)
+    await openHub({ app, t })
+    await app.getButton(/^Profile and reading settings/).click()
+    await page.getByLabel(t('profileForm.name'), { exact: true }).fill('Mia')
+    await app.getButton(t('profileForm.save')).click()
+
+    await interrupt({ app, page, t })
+    releaseSave()
+
+    await expect(app.getButton(/^Mia,/)).toBeVisible()
+    await expect(app.getText(t('unsavedChanges.title'))).toHaveCount(0)
+  })
+}
 
 test('a plan that lapses during the first profile keeps the input through a new purchase', async ({ app, family, page, t }) => {
   await app.open(family)

@@ -12,7 +12,7 @@ import { SpokenHeading } from '../components/SpokenHeading'
 import { Sprite } from '../components/Sprite'
 import { Text } from '../components/Text'
 import { colors } from '../constants/colors'
-import { radii, spacing } from '../constants/layout'
+import { layout, radii, spacing } from '../constants/layout'
 import { YEAR_LENGTH } from './gateRules'
 import { NumericKeypad } from './NumericKeypad'
 import { useGateLock } from './useGateLock'
@@ -66,7 +66,7 @@ export const YearForm = ({ onPass, onCancel, onRecover }) => {
       <View style={[styles.prompt, isTall && styles.tallPrompt]}>
         {isTall && <View style={styles.art}><Sprite name='locked' size={64} /></View>}
         <SpokenHeading text={t('common.askGrownUp')} variant={isTall ? 'display' : 'title'} isCentered />
-        <Text color={colors.textSecondary} align='center'>
+        <Text variant={height < layout.compactHeight ? 'footnote' : 'body'} color={colors.textSecondary} align='center'>
           {t(isFirstYear ? 'adultGate.firstInstruction' : 'adultGate.instruction')}
         </Text>
         <View accessible accessibilityLabel={t('adultGate.enteredYear', { digits })} style={styles.digits}>

@@ -41,7 +41,7 @@ export const DeleteAccountSheet = ({ isVisible, onClose }) => {
       isLoading={manageSubscription.isPending}
       error={getErrorMessage(manageSubscription.error)}
     >
-      {canContinue && <Button variant='secondary' title={t('common.continue')} onPress={() => setIsCancelStepDone(true)} />}
+      {canContinue && <Button variant='secondary' size='medium' title={t('common.continue')} onPress={() => setIsCancelStepDone(true)} />}
     </Confirmation>
   )
 

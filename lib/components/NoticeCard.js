@@ -11,11 +11,12 @@ export const NoticeCard = ({ title, message, actionLabel, onAction, isLoading, e
   <Card backgroundColor={colors.primaryContainer} style={styles.card}>
     <Text variant='heading' role='heading'>{title}</Text>
     <Text>{message}</Text>
-    <Button variant='dark' size='medium' title={actionLabel} onPress={onAction} isLoading={isLoading} />
+    <Button variant='dark' size='medium' title={actionLabel} onPress={onAction} isLoading={isLoading} style={styles.action} />
     <FieldError message={error} />
   </Card>
 )
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs }
+  card: { gap: spacing.xs },
+  action: { marginTop: spacing.xxs }
 })

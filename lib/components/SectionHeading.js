@@ -13,6 +13,6 @@ export const SectionHeading = ({ title, detail, children, style }) => (
 )
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs, rowGap: spacing.xxs },
   title: { flexGrow: 1, flexShrink: 1 }
 })

@@ -18,8 +18,8 @@ export const TextField = ({ label, error, isInvalid = Boolean(error), icon, righ
         accessibilityHint={error || undefined}
         leftIcon={icon && <Icon name={icon} size={17} color={colors.textSecondary} />}
         rightIcon={right}
-        inputContainerStyle={[isFocused && styles.focused, isInvalid && styles.invalid]}
-        inputStyle={[inputProps.multiline && styles.multiline]}
+        inputContainerStyle={[inputProps.multiline && styles.multilineContainer, isFocused && styles.focused, isInvalid && styles.invalid]}
+        inputStyle={[inputProps.multiline && styles.multilineInput]}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         {...inputProps}
@@ -30,7 +30,9 @@ export const TextField = ({ label, error, isInvalid = Boolean(error), icon, righ
 }
 
 const styles = StyleSheet.create({
-  multiline: { paddingTop: 14, paddingBottom: 14, textAlignVertical: 'top' },
+  // The container holds part of the padding, so that scrolled text does not touch the border.
+  multilineContainer: { paddingVertical: 8 },
+  multilineInput: { minHeight: 34, paddingTop: 6, paddingBottom: 6, textAlignVertical: 'top' },
   focused: { borderColor: colors.dark },
   invalid: { borderColor: colors.error }
 })

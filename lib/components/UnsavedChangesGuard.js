@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { Keyboard } from 'react-native'
 import { useAdultGate, useReportUnsavedChanges } from '../adultGate/AdultGateContext'
 import { BottomSheet } from './BottomSheet'
@@ -19,13 +19,18 @@ export const UnsavedChangesGuard = ({ hasChanges }) => {
     setPendingAction(data.action)
   })
 
+  // A save that completes answers the question.
+  useEffect(() => {
+    if (pendingAction && !hasChanges) navigation.dispatch(pendingAction)
+  }, [hasChanges, navigation, pendingAction])
+
   const discardChanges = () => {
     close()
     navigation.dispatch(pendingAction)
   }
 
   return (
-    <BottomSheet isVisible={pendingAction !== null} onClose={close}>
+    <BottomSheet isVisible={hasChanges && pendingAction !== null} onClose={close}>
       <DiscardConfirmation onDiscard={discardChanges} onKeep={close} />
     </BottomSheet>
   )

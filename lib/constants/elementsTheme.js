@@ -1,7 +1,7 @@
 import { createTheme } from '@rneui/themed'
 import { colors } from './colors'
 import { layout, radii, spacing } from './layout'
-import { fontFamilies, typography } from './typography'
+import { fontFamilies, maxFontScales, typography } from './typography'
 
 /**
  * The React Native Elements theme. The wrappers in `components/` add variants and states. They pass styles as
@@ -33,11 +33,13 @@ export const elementsTheme = createTheme({
       android_ripple: null,
       containerStyle: { overflow: 'visible', maxWidth: '100%' },
       buttonStyle: { minHeight: layout.touchTarget, gap: 6, borderRadius: radii.pill, paddingVertical: 2, paddingHorizontal: spacing.sm },
+      titleProps: { maxFontSizeMultiplier: maxFontScales.control },
       titleStyle: { ...typography.label, flexShrink: 1, fontSize: 16, color: colors.textPrimary },
       disabledTitleStyle: { color: colors.textSecondary }
     },
     Input: {
       renderErrorMessage: false,
+      maxFontSizeMultiplier: maxFontScales.body,
       cursorColor: colors.textPrimary,
       containerStyle: { paddingHorizontal: 0 },
       inputContainerStyle: {
@@ -52,7 +54,7 @@ export const elementsTheme = createTheme({
       // The container's border is the focus indicator.
       inputStyle: { minWidth: 0, minHeight: 50, fontFamily: fontFamilies.regular, fontSize: 17, outlineStyle: 'solid', outlineWidth: 0 },
       leftIconContainerStyle: { paddingRight: 10 },
-      rightIconContainerStyle: { paddingRight: 0, paddingLeft: spacing.xs }
+      rightIconContainerStyle: { height: 'auto', marginVertical: 0, paddingRight: 0, paddingLeft: spacing.xs }
     },
     ListItem: {
       containerStyle: { minHeight: 66, gap: spacing.sm, padding: 0, paddingVertical: 10, backgroundColor: colors.transparent }
@@ -73,13 +75,6 @@ export const elementsTheme = createTheme({
       thumbTouchSize: { width: layout.touchTarget, height: layout.touchTarget },
       trackStyle: { height: 8, borderRadius: 4 },
       thumbStyle: { width: 28, height: 28, borderRadius: 14, borderWidth: 3, borderColor: colors.dark }
-    },
-    Switch: {
-      // The library derives the thumb of an active switch from `color`.
-      color: colors.surface,
-      thumbColor: colors.surface,
-      trackColor: { false: colors.outline, true: colors.success },
-      ios_backgroundColor: colors.outline
     }
   }
 })

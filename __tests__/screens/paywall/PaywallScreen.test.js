@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { ApiError } from '../../../lib/api'
 import { PaywallScreen } from '../../../lib/screens/paywall/PaywallScreen'
 import {
@@ -26,7 +26,7 @@ async function renderPaywall ({ entitlement = buildEmptyEntitlement(), store, ro
 const expectClosed = navigation => waitFor(() => expect(navigation.getCurrentRoute().name).toBe('Previous'))
 const expectText = async text => expect(await screen.findByText(text)).toBeOnTheScreen()
 
-afterEach(() => jest.useRealTimers())
+jest.useFakeTimers()
 
 describe('offer', () => {
   test("shows the store's prices, the trial and the renewal terms", async () => {
@@ -132,7 +132,6 @@ describe('checkout', () => {
   })
 
   test('suggests Restore when 30 s pass without confirmation', async () => {
-    jest.useFakeTimers()
     await renderPaywall({ routes: { 'POST /purchases': replyError(503, 'store_unavailable') } })
     await press('Start free trial')
 
@@ -161,7 +160,8 @@ describe('adult gate', () => {
     await renderPaywall({ entitlement: EXPIRED, isUngated: false })
     await press('Ask a grown-up')
 
-    for (const name of ['1', '9', '8', '5', 'Continue']) await press(name)
+    for (const digit of '1985') fireEvent.press(await screen.findByText(digit))
+    await press('Continue')
 
     await expectText('$10.99')
     expect(screen.queryByRole('button', { name: 'Delete account' })).toBeNull()

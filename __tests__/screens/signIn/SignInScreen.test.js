@@ -29,7 +29,7 @@ const advanceClock = seconds => act(() => {
   jest.advanceTimersByTime(1000)
 })
 
-afterEach(() => jest.useRealTimers())
+jest.useFakeTimers()
 
 describe('email step', () => {
   it('requests a code for the trimmed address', async () => {
@@ -107,7 +107,6 @@ describe('code step', () => {
   describe('when the address is locked', () => {
     beforeEach(async () => {
       await renderCodeStep({ 'POST /auth/verify': lockedReply })
-      jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] })
       submitCode('111111')
       await screen.findByText('Too many tries. Try again in 10:00.')
     })

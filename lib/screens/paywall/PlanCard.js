@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Avatar } from '../../components/Avatar'
 import { Badge } from '../../components/Badge'
 import { CheckMark } from '../../components/CheckMark'
@@ -7,7 +7,7 @@ import { Icon } from '../../components/Icon'
 import { Text } from '../../components/Text'
 import { Touchable } from '../../components/Touchable'
 import { colors } from '../../constants/colors'
-import { radii, shadow, spacing } from '../../constants/layout'
+import { layout, radii, shadow, spacing } from '../../constants/layout'
 
 export const PLAN_CARD_HEIGHT = 80
 
@@ -18,12 +18,13 @@ const MAX_FONT_SCALE = 1.3
 
 function PlanName ({ plan }) {
   const { t } = useTranslation()
+  const avatars = useWindowDimensions().width < layout.compactWidth ? [] : PLAN_AVATARS[plan]
   return (
     <View style={styles.name}>
       <View style={styles.nameRow}>
         <Text variant='heading' maxFontSizeMultiplier={MAX_FONT_SCALE}>{t(`paywall.plans.${plan}.name`)}</Text>
         <View style={styles.avatars}>
-          {PLAN_AVATARS[plan].map(avatar => <Avatar key={avatar} avatar={avatar} size={26} style={styles.avatar} />)}
+          {avatars.map(avatar => <Avatar key={avatar} avatar={avatar} size={26} style={styles.avatar} />)}
         </View>
       </View>
       <Text variant='caption' color={colors.textSecondary}>{t(`paywall.plans.${plan}.readers`)}</Text>

@@ -22,6 +22,19 @@ function getTitleKey ({ kind, product }) {
   return kind === 'otherStore' ? 'upgrade' : kind
 }
 
+function OfferHeading ({ offer, isCompact }) {
+  const { t } = useTranslation()
+  const title = t(`paywall.title.${getTitleKey(offer)}`)
+
+  if (offer.kind === 'subscribe') return <Text role='heading' variant={isCompact ? 'title' : 'display'} align='center'>{title}</Text>
+  return (
+    <View style={!isCompact && styles.heading}>
+      <Text role='heading' variant={isCompact ? 'heading' : 'title'} align='center'>{title}</Text>
+      <Text variant={isCompact ? 'footnote' : 'body'} align='center' color={colors.textSecondary}>{t(`paywall.notice.${offer.kind}`)}</Text>
+    </View>
+  )
+}
+
 function Plans ({ offer: { products, product, currentPlan, selectPlan, loadError }, disabled }) {
   const getErrorMessage = useErrorMessage()
   if (loadError) return <StatusBanner title={getErrorMessage(loadError)} />
@@ -47,8 +60,7 @@ export function PlanOffer ({ isAfterSignIn, onClose }) {
       header={<ScreenHeader onClose={isAfterSignIn ? undefined : onClose} right={restoreButton} />}
       footer={<OfferActions offer={offer} checkout={checkout} />}
     >
-      <Text role='heading' variant={isFirstOffer && !isCompact ? 'display' : 'title'} align='center'>{t(`paywall.title.${getTitleKey(offer)}`)}</Text>
-      {!isFirstOffer && <Text align='center' color={colors.textSecondary} style={styles.notice}>{t(`paywall.notice.${offer.kind}`)}</Text>}
+      <OfferHeading offer={offer} isCompact={isCompact} />
       {!isCompact && benefits}
       {offer.isPurchasable && <Plans offer={offer} disabled={checkout.isBusy} />}
       {isCompact && benefits}
@@ -63,5 +75,5 @@ export function PlanOffer ({ isAfterSignIn, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  notice: { marginTop: -spacing.xxs, marginBottom: spacing.xxs }
+  heading: { gap: spacing.xs, marginBottom: spacing.xxs }
 })

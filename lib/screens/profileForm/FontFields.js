@@ -6,7 +6,7 @@ import { Text } from '../../components/Text'
 import { Touchable } from '../../components/Touchable'
 import { colors } from '../../constants/colors'
 import { radii, spacing } from '../../constants/layout'
-import { getReaderTypography } from '../../constants/typography'
+import { getReaderTypography, maxFontScales } from '../../constants/typography'
 import { getLevelSample } from './levelSamples'
 import { LEXILE_RANGE } from './profileFields'
 import { SegmentedControl } from './SegmentedControl'
@@ -40,14 +40,14 @@ export const FontFields = ({ fields: { font, textSize, language, heroName }, onC
             style={[styles.font, value === font && styles.selectedFont]}
           >
             <Text variant='title' style={[styles.glyphs, { fontFamily: getReaderTypography(value, textSize).boldFontFamily }]}>{GLYPH_SAMPLE}</Text>
-            <Text variant='caption' align='center' maxFontSizeMultiplier={1.5}>{t(`profileForm.fonts.${value}`)}</Text>
+            <Text variant='caption' align='center' maxFontSizeMultiplier={maxFontScales.control}>{t(`profileForm.fonts.${value}`)}</Text>
             {value === font && <CheckMark size={26} style={styles.checkMark} />}
           </Touchable>
         ))}
       </View>
       <SegmentedControl label={t('profileForm.textSize')} options={sizeOptions} value={textSize} onChange={(value) => onChange({ textSize: value })} />
       <View style={[styles.preview, font === 'dyslexic' && styles.dyslexicPreview]}>
-        <Text accessibilityLanguage={language} style={{ fontFamily, fontSize, lineHeight }}>
+        <Text accessibilityLanguage={language} maxFontSizeMultiplier={maxFontScales.readerText} style={{ fontFamily, fontSize, lineHeight }}>
           {getLevelSample({ language, heroName, lexile: LEXILE_RANGE.min })}
         </Text>
       </View>

@@ -18,10 +18,10 @@ export const LevelPicker = ({ lexile, language, heroName, autoLevel, onChange })
     <View style={styles.picker}>
       <View style={styles.row}>
         <View style={styles.fill}>
-          <Text variant='heading' role='heading' maxFontSizeMultiplier={1.4}>{t('profileForm.level')}</Text>
+          <Text variant='heading' role='heading'>{t('profileForm.level')}</Text>
           <Text variant='footnote' color={colors.textSecondary}>{t(autoLevel ? 'profileForm.levelAdjusts' : 'profileForm.levelFixed')}</Text>
         </View>
-        <Text variant='display' maxFontSizeMultiplier={1.2}>{levelText}</Text>
+        <Text variant='display'>{levelText}</Text>
       </View>
       <View style={styles.row}>
         <IconButton variant='filled' icon='minus' label={t('profileForm.lowerLevel')} disabled={lexile <= min} onPress={() => onChange(lexile - step)} />

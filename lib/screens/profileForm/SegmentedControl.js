@@ -4,6 +4,7 @@ import { Text } from '../../components/Text'
 import { Touchable } from '../../components/Touchable'
 import { colors } from '../../constants/colors'
 import { layout, radii } from '../../constants/layout'
+import { maxFontScales } from '../../constants/typography'
 
 /** A row of radios. `options` are `{ value, label, accessibilityLabel?, labelSize? }`. */
 export const SegmentedControl = ({ label, isLabelVisible = false, options, value, onChange }) => (
@@ -25,7 +26,7 @@ export const SegmentedControl = ({ label, isLabelVisible = false, options, value
               variant='label'
               align='center'
               color={isSelected ? colors.textInverse : colors.textPrimary}
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={maxFontScales.control}
               style={option.labelSize && { fontSize: option.labelSize, lineHeight: 30 }}
             >
               {option.label}

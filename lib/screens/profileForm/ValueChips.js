@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Chip } from '../../components/Chip'
 import { SectionHeading } from '../../components/SectionHeading'
-import { spacing } from '../../constants/layout'
+import { layout, spacing } from '../../constants/layout'
 import { valueSprites } from '../../constants/storyValues'
 import { MAX_VALUE_COUNT } from './profileFields'
 
 export const ValueChips = ({ values, onChange }) => {
   const { t } = useTranslation()
+  const isCompact = useWindowDimensions().width < layout.compactWidth
 
   return (
     <>
@@ -23,6 +24,7 @@ export const ValueChips = ({ values, onChange }) => {
               isSelected={isSelected}
               disabled={!isSelected && values.length >= MAX_VALUE_COUNT}
               onPress={() => onChange(isSelected ? values.filter((other) => other !== value) : [...values, value])}
+              style={isCompact && styles.compactChip}
             />
           )
         })}
@@ -32,5 +34,6 @@ export const ValueChips = ({ values, onChange }) => {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs }
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  compactChip: { flexGrow: 1 }
 })

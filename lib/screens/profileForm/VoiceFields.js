@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from '../../components/Button'
 import { FieldLabel } from '../../components/FieldLabel'
-import { StatusBanner } from '../../components/StatusBanner'
 import { useVoicePreview } from '../../tts/useVoicePreview'
 import { useVoices } from '../../tts/useVoices'
 import { FieldRow } from './FieldRow'
+import { MissingVoiceNote } from './MissingVoiceNote'
 import { TTS_RATE_RANGE } from './profileFields'
 import { RangeSlider } from './RangeSlider'
 import { SelectField } from './SelectField'
@@ -25,9 +25,7 @@ export const VoiceFields = ({ fields: { language, ttsVoice, ttsRate }, onChange 
   }, [previewRequestCount])
 
   if (isLoading) return null
-  if (voices.length === 0) {
-    return <StatusBanner sprite='headphone' title={t('profileForm.noVoiceTitle', { language: t(`languages.${language}`) })} message={t('profileForm.noVoiceMessage')} />
-  }
+  if (voices.length === 0) return <MissingVoiceNote language={language} />
 
   // Android names a voice by its identifier, such as `en-us-x-sfg-local`.
   const options = voices.map(({ identifier, name }, index) => ({

@@ -1,4 +1,6 @@
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Keyboard } from 'react-native'
 import { isOfflineError } from '../../api'
 import { FieldError } from '../../components/FieldError'
 import { StatusBanner } from '../../components/StatusBanner'
@@ -19,6 +21,9 @@ export const SignInError = ({ error, lockout, isCentered }) => {
 
 export const UnreachableBanner = ({ style }) => {
   const { t } = useTranslation()
+  // On a small phone the keyboard leaves room only for the field.
+  useEffect(() => { Keyboard.dismiss() }, [])
+
   return <StatusBanner style={style} title={t('signIn.unreachableTitle')} message={t('common.offlineHint')} />
 }
 

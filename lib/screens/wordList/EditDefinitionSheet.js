@@ -59,7 +59,7 @@ export const EditDefinitionSheet = ({ profileId, word, isVisible, onClose }) => 
         error={error}
         isCompact
         multiline
-        numberOfLines={3}
+        numberOfLines={5}
         submitBehavior='blurAndSubmit'
         returnKeyType='done'
       />

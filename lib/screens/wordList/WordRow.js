@@ -8,6 +8,7 @@ import { Touchable } from '../../components/Touchable'
 import { colors } from '../../constants/colors'
 import { layout, spacing } from '../../constants/layout'
 import { themes } from '../../constants/themes'
+import { maxFontScales } from '../../constants/typography'
 
 const MASTERY_STORY_COUNT = 5
 
@@ -23,7 +24,7 @@ export const WordRow = ({ word, profileLanguage, hasDivider, onEdit, onDelete })
         </View>
         <View style={styles.details}>
           <View style={styles.texts}>
-            <Text variant='choice'>{word.word}</Text>
+            <Text variant='choice' maxFontSizeMultiplier={maxFontScales.readerText}>{word.word}</Text>
             <Text variant='footnote' color={colors.textSecondary}>{seenText}</Text>
             {word.language !== profileLanguage && (
               <Text variant='footnote' color={colors.primaryText}>{t('wordList.otherLanguage', { language: t(`languages.${word.language}`) })}</Text>
