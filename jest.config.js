@@ -11,7 +11,11 @@ function createProject (platform) {
     roots: ['<rootDir>/__tests__', '<rootDir>/lib'],
     testMatch: ['<rootDir>/__tests__/**/*.test.js'],
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
-    transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`, '/node_modules/@react-native/babel-preset/'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+      '/node_modules/@react-native/babel-preset/',
+      '/node_modules/.+/lib/commonjs/.+\\.js$'
+    ],
     // StatusBar keeps an immediate across tests, and Node hangs when its clearImmediate receives a fake one.
     fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
@@ -21,5 +25,7 @@ function createProject (platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  // The default is one fewer than the cores, which leaves one of two cores idle.
+  maxWorkers: 2,
   testTimeout: 60_000
 }
