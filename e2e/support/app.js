@@ -2,7 +2,7 @@ import { API_URL, APP_URL } from './addresses'
 import { ADULT_BIRTH_YEAR } from './family'
 
 // Where the preview's token storage keeps the credentials.
-const CREDENTIALS_KEY = 'storytrail.credentials'
+export const CREDENTIALS_KEY = 'storytrail.credentials'
 
 /** Returns the actions on the browser preview that many flows share. */
 export async function createAppDriver (page, t) {
