@@ -73,20 +73,20 @@ describe('words', () => {
   it('counts a node once, however often it is passed', () => {
     const { tracker, endSession } = startTracker()
     advanceSeconds(60)
-    tracker.recordPassedWords(150)
+    tracker.recordPassedWords({ first: 0, last: 149 })
     tracker.setTimedNode(1)
     tracker.setTimedNode(0)
-    tracker.recordPassedWords(150)
+    tracker.recordPassedWords({ first: 0, last: 149 })
     expect(endSession().wordsRead).toBe(150)
   })
 
   it('leaves out 150 words that are skipped in 3 s', () => {
     const { tracker, endSession } = startTracker()
     advanceSeconds(60)
-    tracker.recordPassedWords(120)
+    tracker.recordPassedWords({ first: 0, last: 119 })
     tracker.setTimedNode(1)
     advanceSeconds(3)
-    tracker.recordPassedWords(150)
+    tracker.recordPassedWords({ first: 0, last: 149 })
     expect(endSession().wordsRead).toBe(120)
   })
 

@@ -35,6 +35,7 @@ test('Reader', async ({ page, app, family, reading, language, t, capture }) => {
   await reading.getChoice(nodes[0], 0).scrollIntoViewIfNeeded()
   await capture('reader-earlier-page')
   await app.getButton(t('reader.nextPage')).click()
+  await expect(reading.getChoice(nodes[1], 0)).toBeEnabled()
   await app.getButton(t('reader.scrollToChoices')).click()
   await capture('reader-choices')
 
@@ -47,6 +48,8 @@ test('Reader', async ({ page, app, family, reading, language, t, capture }) => {
   await capture('reader-pending')
   await failRequest(await pendingRoute, 502, 'generation_failed')
   await capture('reader-failed')
+  await app.getButton(t('common.tryAgain')).click()
+  await capture('reader-retrying')
 })
 
 test('Reader in passage mode', async ({ app, family, reading, t, capture }) => {
@@ -54,8 +57,9 @@ test('Reader in passage mode', async ({ app, family, reading, t, capture }) => {
   await family.createStory(profile, { theme: 'ocean', lengthNodes: 12, nodeCount: 4 })
   await app.open(family)
   await reading.continueStory(profile)
-  await app.getButton(t('reader.nextPassage')).click()
   await capture('reader-passage')
+  while (await app.getButton(t('reader.nextPassage')).isVisible()) await app.getButton(t('reader.nextPassage')).click()
+  await capture('reader-last-passage')
 })
 
 test('Quiz, Story End and story path', async ({ page, app, family, reading, language, t, capture }) => {
@@ -89,6 +93,11 @@ test('Quiz, Story End and story path', async ({ page, app, family, reading, lang
   await answerQuestion(2, 0)
   await app.getButton(t('quiz.finish')).click()
   await capture('story-end')
+
+  await app.setOffline(true)
+  await app.getButton(t('storyEnd.readAgain')).click()
+  await capture('story-end-offline')
+  await app.setOffline(false)
 
   await app.getButton(t('storyEnd.showPath')).click()
   await capture('story-path')

@@ -108,6 +108,21 @@ test('acceptance check 9: cached pages open after a cold start offline, and a ch
   await expect(app.getText('4 of 5', { exact: true })).toBeVisible()
 })
 
+test('a practice word at the bottom of the screen moves above its definition', async ({ page, app, family, reading }) => {
+  const profile = await family.createProfile()
+  await family.request('POST', `/profiles/${profile.id}/words`, { word: 'lantern' })
+  await family.createStory(profile, { nodeCount: 1 })
+  await app.open(family)
+  await reading.continueStory(profile)
+  const word = app.getText('lantern', { exact: true }).first()
+  await word.evaluate(target => target.scrollIntoView({ block: 'end' }))
+
+  await word.click()
+  const heading = page.getByRole('heading', { name: 'lantern' })
+  await app.getButton('Got it').hover()
+  await expect.poll(async () => (await heading.boundingBox()).y - (await word.boundingBox()).y).toBeGreaterThan(60)
+})
+
 test('read-aloud keeps the spoken word in view', async ({ page, app, family, reading }) => {
   const profile = await family.createProfile({ ttsRate: 1.5 })
   const [node] = (await family.createStory(profile, { nodeCount: 1 })).nodes

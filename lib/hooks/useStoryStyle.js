@@ -1,11 +1,12 @@
 import { useMemo } from 'react'
 import { colors } from '../constants/colors'
 import { themes } from '../constants/themes'
-import { getChoiceTypography, getReaderTypography } from '../constants/typography'
+import { fontFamilies, getChoiceTypography, getReaderTypography } from '../constants/typography'
 
 // Choices and answers are bold and sit in narrow cards, so they grow less than the story text.
 const CHOICE_SCALES = { s: 1, m: 1, l: 1.1, xl: 1.2 }
 const EXPLANATION_SCALE = 0.9
+const DYSLEXIC_CAPTION = { fontFamily: fontFamilies.dyslexic, fontSize: 14, lineHeight: 22 }
 
 const scaleText = (style, scale) => ({
   ...style,
@@ -29,6 +30,7 @@ export const useStoryStyle = ({ theme }, { font, textSize }) => useMemo(() => {
     wordGap,
     text: { fontFamily, fontSize, lineHeight, color: colors.textPrimary },
     choiceText,
+    captionText: isDyslexic ? DYSLEXIC_CAPTION : undefined,
     explanationText: scaleText({ ...choiceText, fontFamily }, EXPLANATION_SCALE)
   }
 }, [theme, font, textSize])

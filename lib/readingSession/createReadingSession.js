@@ -4,9 +4,13 @@ const SKIPPING_WPM = 600
 
 const sum = values => values.reduce((total, value) => total + value, 0)
 
-const countReadWords = ({ activeMs, passedWordCount, listenedIndexes }) => {
-  const isSkipped = passedWordCount > SKIPPING_WPM * activeMs / 60_000
-  return Math.max(isSkipped ? 0 : passedWordCount, listenedIndexes.size)
+const addRange = (indexes, { first, last }) => {
+  for (let index = first; index <= last; index++) indexes.add(index)
+}
+
+const countReadWords = ({ activeMs, passedIndexes, listenedIndexes }) => {
+  const isSkipped = passedIndexes.size > SKIPPING_WPM * activeMs / 60_000
+  return isSkipped ? listenedIndexes.size : new Set([...passedIndexes, ...listenedIndexes]).size
 }
 
 /**
@@ -21,7 +25,7 @@ export const createReadingSession = ({ id, profileId, storyId }) => {
 
   const getNodeStats = nodeIndex => {
     if (!statsByNodeIndex.has(nodeIndex)) {
-      statsByNodeIndex.set(nodeIndex, { activeMs: 0, passedWordCount: 0, listenedIndexes: new Set() })
+      statsByNodeIndex.set(nodeIndex, { activeMs: 0, passedIndexes: new Set(), listenedIndexes: new Set() })
     }
     return statsByNodeIndex.get(nodeIndex)
   }
@@ -40,14 +44,9 @@ export const createReadingSession = ({ id, profileId, storyId }) => {
       creditGap(IDLE_TIMEOUT_MS)
       timedNodeIndex = nodeIndex
     },
-    /** Records that the reader has moved past the first `wordCount` words of a node. */
-    recordPassedWords: (nodeIndex, wordCount) => {
-      const stats = getNodeStats(nodeIndex)
-      stats.passedWordCount = Math.max(stats.passedWordCount, wordCount)
-    },
-    recordListenedWords: (nodeIndex, { first, last }) => {
-      for (let index = first; index <= last; index++) getNodeStats(nodeIndex).listenedIndexes.add(index)
-    },
+    /** `range` is `{ first, last }`, the inclusive word indexes that the reader has moved past. */
+    recordPassedWords: (nodeIndex, range) => addRange(getNodeStats(nodeIndex).passedIndexes, range),
+    recordListenedWords: (nodeIndex, range) => addRange(getNodeStats(nodeIndex).listenedIndexes, range),
     getLastActivityAt: () => lastActivityAt,
     toRecord: () => {
       const nodeStats = [...statsByNodeIndex.values()]

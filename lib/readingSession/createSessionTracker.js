@@ -55,7 +55,7 @@ export const createSessionTracker = ({ profileId, storyId, sessionStore, onIdleC
   return {
     recordActivity: () => updateSession(),
     confirmReading: () => updateSession(() => session.confirmReading()),
-    recordPassedWords: wordCount => updateSession(() => session.recordPassedWords(timedNodeIndex, wordCount)),
+    recordPassedWords: range => updateSession(() => session.recordPassedWords(timedNodeIndex, range)),
     recordListenedWords: range => updateSession(() => session.recordListenedWords(timedNodeIndex, range)),
     /** Credits further time and words to `nodeIndex`. Null pauses the timer. */
     setTimedNode,

@@ -14,8 +14,9 @@ const scoreVoice = (voice, locale) =>
 /** Returns the voices that speak `language` in any region, best first. */
 export const filterVoices = (voices, language) => {
   const locale = DEFAULT_LOCALES[language] ?? normalizeLocale(language)
+  const baseLanguage = getBaseLanguage(language)
   return voices
-    .filter(voice => getBaseLanguage(voice.language) === getBaseLanguage(language))
+    .filter(voice => getBaseLanguage(voice.language) === baseLanguage)
     .sort((first, second) => scoreVoice(second, locale) - scoreVoice(first, locale))
 }
 

@@ -221,11 +221,11 @@ describe('passage mode', () => {
     await renderReader(options)
     const scrollView = screen.getByTestId('reader-scroll')
     fireEvent(scrollView, 'layout', { nativeEvent: { layout: { height: 480 } } })
-    fireEvent(scrollView, 'contentSizeChange', 320, 900)
+    fireEvent(screen.getByLabelText(buildText(25)), 'layout', { nativeEvent: { layout: { y: 60, height: 400 } } })
     await press('Next')
     expect(screen.getByText('Word1')).toBeOnTheScreen()
 
-    fireEvent.scroll(scrollView, { nativeEvent: { contentOffset: { y: 420 } } })
+    fireEvent.scroll(scrollView, { nativeEvent: { contentOffset: { y: 1000 } } })
     await press('Next')
     expect(screen.getByText('Word26')).toBeOnTheScreen()
   })

@@ -35,6 +35,17 @@ it('records a reader of 30 WPM in passage mode within 10%', async () => {
   expect(Math.abs(wordsRead / (activeSeconds / 60) - 30)).toBeLessThanOrEqual(3)
 })
 
+it('does not count the passages before the one at which the story reopened', async () => {
+  const firstRun = await renderReader({ profile: { passageMode: true } })
+  await press('Next')
+  firstRun.unmount()
+
+  const { server } = await renderReader({ profile: firstRun.profile, story: firstRun.story })
+  await advanceSeconds(50)
+  await press('Next page')
+  expect(await closeReader(server)).toMatchObject([{ wordsRead: 25 }])
+})
+
 it('saves nothing under 30 s', async () => {
   const { server } = await renderReader()
   await advanceSeconds(29)

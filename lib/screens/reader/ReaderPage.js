@@ -23,7 +23,7 @@ export const ReaderPage = memo(function ReaderPage ({
   const { passage, readAloud, goToNextPassage } = playback
   const geometry = useReaderGeometry(storyStyle, Boolean(goToNextPassage))
   const scroll = usePageScroll({ passage, geometry, tracker })
-  const { isEndVisible, scrollDown, scrollToEnd, followHighlight, revealHighlight, onTextLayout } = scroll
+  const { isEndVisible, hasTextBelow, scrollDown, scrollToEnd, followHighlight, revealHighlight, onTextLayout } = scroll
   const { practiceWord, selectedWordIndex, sheetHeight, setSheetHeight, openDefinition, closeDefinition } = useDefinition(story.practiceWords)
   const { recordActivity, confirmReading } = tracker
   // A new node shows its first lines at once. What lies below the viewport follows in a background render.
@@ -32,7 +32,7 @@ export const ReaderPage = memo(function ReaderPage ({
   /** Wraps an action that moves past the passage on screen. */
   const withPassedWords = action => (...args) => {
     readAloud.stop()
-    tracker.recordPassedWords(passage.at(-1).index + 1)
+    tracker.recordPassedWords({ first: passage[0].index, last: passage.at(-1).index })
     action(...args)
   }
 
@@ -40,7 +40,7 @@ export const ReaderPage = memo(function ReaderPage ({
   const goToNextNode = () => onGoToNode(node.index + 1)
   const goToPreviousNode = node.index > 0 ? () => onGoToNode(node.index - 1) : undefined
   // Next never skips text that is still below the viewport.
-  const advancePassage = isEndVisible ? withPassedWords(goToNextPassage) : scrollDown
+  const advancePassage = () => hasTextBelow() ? scrollDown() : withPassedWords(goToNextPassage)()
 
   const panel = node.isEnding
     ? <EndingPanel storyStyle={storyStyle} hasQuiz={hasQuiz} onFinish={withPassedWords(onFinish)} />

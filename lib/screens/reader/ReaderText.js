@@ -9,7 +9,7 @@ import { Word } from './Word'
 
 const PAGE_FADE = FadeIn.duration(durations.page).reduceMotion(ReduceMotion.Never)
 // About what a phone shows below the scene.
-const PARTIAL_WORD_COUNT = 50
+const PARTIAL_WORD_COUNT = 60
 
 const attachPracticeWordId = (word, spans) => ({
   ...word,
@@ -19,7 +19,7 @@ const attachPracticeWordId = (word, spans) => ({
 /**
  * The story text, one component per word. A speech boundary re-renders only the word that loses the
  * highlight and the word that gains it.
- * @param {boolean} isPartial Renders only the paragraphs that start within `PARTIAL_WORD_COUNT` words.
+ * @param {boolean} isPartial Renders only the first `PARTIAL_WORD_COUNT` words.
  * @param {number} [selectedWordIndex] Highlights this word instead of the spoken one.
  * @param {(element: ?object) => void} onHighlightChange Receives the element of the first highlighted word.
  */
@@ -28,9 +28,10 @@ export const ReaderText = memo(function ReaderText ({
 }) {
   const spokenRange = useSyncExternalStore(readAloud.subscribe, readAloud.getHighlight)
   const highlight = selectedWordIndex === undefined ? spokenRange : { first: selectedWordIndex, last: selectedWordIndex }
+  const markedWords = useMemo(() => words.map(word => attachPracticeWordId(word, practiceWordSpans)), [words, practiceWordSpans])
   const paragraphs = useMemo(
-    () => groupWords(words.map(word => attachPracticeWordId(word, practiceWordSpans)), 'paragraphIndex'),
-    [words, practiceWordSpans]
+    () => groupWords(isPartial ? markedWords.slice(0, PARTIAL_WORD_COUNT) : markedWords, 'paragraphIndex'),
+    [markedWords, isPartial]
   )
 
   const onWordPress = useCallback(word => {
@@ -38,12 +39,11 @@ export const ReaderText = memo(function ReaderText ({
     if (word.practiceWordId) onPracticeWordPress(word)
   }, [readAloud, onPracticeWordPress])
 
-  const visibleParagraphs = isPartial ? paragraphs.filter(([word]) => word.index - words[0].index < PARTIAL_WORD_COUNT) : paragraphs
   const hasHighlight = paragraph => highlight?.first >= paragraph[0].index && highlight.first <= paragraph.at(-1).index
 
   return (
     <Animated.View entering={PAGE_FADE} style={styles.text} onLayout={onLayout}>
-      {visibleParagraphs.map(paragraph => (
+      {paragraphs.map(paragraph => (
         <Paragraph
           key={paragraph[0].index}
           words={paragraph}

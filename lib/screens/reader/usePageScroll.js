@@ -33,7 +33,13 @@ export const usePageScroll = ({ passage, geometry: { headerHeight, cardTop }, tr
     const { textTop, textHeight } = metricsRef.current
     const hiddenHeight = Math.min(contentOffset.y + headerHeight - cardTop - textTop, textHeight)
     if (hiddenHeight <= 0) return tracker.recordActivity()
-    tracker.recordPassedWords(passage[0].index + Math.floor(passage.length * hiddenHeight / textHeight))
+    const first = passage[0].index
+    tracker.recordPassedWords({ first, last: first + Math.floor(passage.length * hiddenHeight / textHeight) - 1 })
+  }
+
+  const hasTextBelow = () => {
+    const { offset, viewportHeight, textTop, textHeight } = metricsRef.current
+    return textHeight > 0 && cardTop + textTop + textHeight > offset + viewportHeight
   }
 
   const scrollToEnd = () => scrollRef.current.scrollToEnd({ animated })
@@ -44,8 +50,9 @@ export const usePageScroll = ({ passage, geometry: { headerHeight, cardTop }, tr
   }
 
   const onViewportLayout = ({ nativeEvent: { layout: { height } } }) => {
-    // A banner in the footer shrinks the viewport, and must not hide the last choice.
-    if (isEndVisible && height < metricsRef.current.viewportHeight) scrollToEnd()
+    // A banner in the footer shrinks the viewport, and must not hide the choice that was just tapped.
+    const { offset, viewportHeight } = metricsRef.current
+    if (offset > 0 && height < viewportHeight) scrollRef.current.scrollTo({ y: offset + viewportHeight - height, animated })
     updateMetrics({ viewportHeight: height })
   }
 
@@ -81,6 +88,7 @@ export const usePageScroll = ({ passage, geometry: { headerHeight, cardTop }, tr
     onTextLayout,
     followHighlight,
     revealHighlight,
+    hasTextBelow,
     scrollToEnd,
     scrollDown,
     scrollViewProps: {

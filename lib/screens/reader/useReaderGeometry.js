@@ -4,7 +4,7 @@ import { layout, spacing } from '../../constants/layout'
 import { MAX_PASSAGE_WORD_COUNT } from './splitPassages'
 
 const SCENE_HEIGHT_RATIO = 0.315
-const MAX_SCENE_HEIGHT_RATIO = 0.5
+const MAX_SCENE_HEIGHT_RATIO = 0.62
 const MIN_SCENE_HEIGHT = 200
 // The title, the passage bar, the card's padding and the playback bar.
 const HEIGHT_AROUND_PASSAGE = 230

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { useEffect, useState } from 'react'
+import { useDeferredValue, useEffect, useState } from 'react'
 import { useStoryWrites } from '../../api'
 
 /**
@@ -14,12 +14,14 @@ export const useStoryPosition = (story, isFetching) => {
   const [nodeIndex, goToNode] = useState(story.status === 'completed' ? 0 : null)
   if (nodeIndex === null && !isFetching) goToNode(story.currentNodeIndex)
 
+  // Deferred, so that a page turn is drawn before it is saved.
+  const savedIndex = useDeferredValue(nodeIndex)
   useEffect(() => {
-    if (nodeIndex === null) return
-    const saveNodeIndex = () => savePosition({ profileId, storyId, nodeIndex })
+    if (savedIndex === null) return
+    const saveNodeIndex = () => savePosition({ profileId, storyId, nodeIndex: savedIndex })
     saveNodeIndex()
     return navigation.addListener('beforeRemove', saveNodeIndex)
-  }, [navigation, savePosition, profileId, storyId, nodeIndex])
+  }, [navigation, savePosition, profileId, storyId, savedIndex])
 
   return { node: story.nodes[nodeIndex ?? story.currentNodeIndex] ?? story.nodes.at(-1), goToNode }
 }

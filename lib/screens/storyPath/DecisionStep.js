@@ -13,9 +13,12 @@ const NODE_X = MARKER_SIZE / 2
 const BRANCH_INSET = 84
 const SPRITE_SIZE = 44
 const TOP_GAP = 20
+const MAX_LABEL_FONT_SCALE = 1.3
+// On a narrower map the chosen label may cover the road's curve, so that its words fit.
+const MIN_WIDTH_WITH_CURVE_SPACE = 320
 
 /** A node with its chosen branch on the road, and up to two unchosen branches above and below it. */
-export const DecisionStep = ({ node, width, accent, isMirrored, onPress }) => {
+export const DecisionStep = ({ node, width, accent, labelStyle, isMirrored, onPress }) => {
   const { t } = useTranslation()
   const [aboveHeight, onAboveLayout] = useHeight()
   const [rowHeight, onRowLayout] = useHeight()
@@ -44,29 +47,31 @@ export const DecisionStep = ({ node, width, accent, isMirrored, onPress }) => {
       <View style={[styles.sprite, isMirrored ? styles.spriteRight : styles.spriteLeft]}>
         <Sprite name={node.spriteId} size={SPRITE_SIZE} />
       </View>
-      <UnchosenBranch choice={above} style={sideStyle} onLayout={onAboveLayout} />
+      <UnchosenBranch choice={above} labelStyle={labelStyle} style={sideStyle} onLayout={onAboveLayout} />
       <View style={[styles.row, sideStyle]} onLayout={onRowLayout}>
         <NodeMarker node={node} accent={accent} onPress={onPress} />
         <View style={styles.chosenSlot}>
           <View accessible aria-label={t('storyPath.chosenLabel', chosen)} style={[styles.chosen, { backgroundColor: accent }]}>
             <ChoiceLetter index={chosen.index} size={28} color={accent} backgroundColor={colors.surface} />
-            <Text variant='label' color={colors.textInverse} style={styles.chosenText}>{chosen.label}</Text>
+            <Text variant='label' color={colors.textInverse} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE} style={[styles.chosenText, labelStyle]}>{chosen.label}</Text>
           </View>
         </View>
-        <View style={styles.curveSpace} />
+        {width >= MIN_WIDTH_WITH_CURVE_SPACE && <View style={styles.curveSpace} />}
       </View>
-      {below && <UnchosenBranch choice={below} style={sideStyle} onLayout={onBelowLayout} />}
+      {below && <UnchosenBranch choice={below} labelStyle={labelStyle} style={sideStyle} onLayout={onBelowLayout} />}
     </View>
   )
 }
 
-const UnchosenBranch = ({ choice, style, onLayout }) => {
+const UnchosenBranch = ({ choice, labelStyle, style, onLayout }) => {
   const { t } = useTranslation()
   return (
     <View style={[styles.row, style]} onLayout={onLayout}>
       <View style={styles.branchSpace} />
       <View accessible aria-label={t('storyPath.unchosenLabel', choice)} style={styles.unchosen}>
-        <Text variant='caption' color={colors.textSecondary}>{t('storyPath.branch', choice)}</Text>
+        <Text variant='caption' color={colors.textSecondary} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE} style={labelStyle}>
+          {t('storyPath.branch', choice)}
+        </Text>
       </View>
       <View style={styles.curveSpace} />
     </View>

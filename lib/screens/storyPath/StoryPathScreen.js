@@ -48,7 +48,7 @@ const StoryPath = ({ story, profile, isReadOnly, navigation }) => {
         <Text variant='label' color={storyStyle.accent} style={styles.title}>{story.title ?? t('common.untitledStory')}</Text>
         {!story.reportedAt && <ReportStoryButton story={story} onReported={leaveStory} />}
       </View>
-      <StoryPathMap story={story} avatar={profile.avatar} accent={storyStyle.accent} onNodePress={setOpenedNode} />
+      <StoryPathMap story={story} avatar={profile.avatar} storyStyle={storyStyle} onNodePress={setOpenedNode} />
       <NodeTextSheet node={openedNode} language={story.language} storyStyle={storyStyle} onClose={() => setOpenedNode(null)} />
     </Screen>
   )

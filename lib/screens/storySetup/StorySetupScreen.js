@@ -23,7 +23,7 @@ const LENGTHS = [
 ]
 
 // The covers take the height that remains, so that the lengths show without scrolling where they can.
-const HEIGHT_WITHOUT_COVERS = 506
+const HEIGHT_WITHOUT_COVERS = 486
 const THEME_ROW_COUNT = 3
 const MIN_COVER_HEIGHT = 54
 const MAX_COVER_HEIGHT_RATIO = 0.7
