@@ -8,7 +8,7 @@ import { Illustration } from './Illustration'
 import { StandingSprite } from './StandingSprite'
 
 /** Tells the reader that a node or quiz could not be generated. RetryActions is its footer. */
-export const GenerationFailure = ({ theme, avatar, title, message, sprite = 'construction', style }) => {
+export const GenerationFailure = ({ theme, avatar, title, message, sprite = 'construction' }) => {
   const { t } = useTranslation()
   const heading = title ?? t('errors.generation_failed')
   useAnnouncement(heading)
@@ -22,7 +22,7 @@ export const GenerationFailure = ({ theme, avatar, title, message, sprite = 'con
     </Illustration>
   )
 
-  return <EmptyState isSpoken illustration={illustration} title={heading} message={message ?? t('common.generationFailedMessage')} style={style} />
+  return <EmptyState isSpoken illustration={illustration} title={heading} message={message ?? t('common.generationFailedMessage')} />
 }
 
 const styles = StyleSheet.create({

@@ -6,15 +6,15 @@ import { Avatar } from './Avatar'
 import { Touchable } from './Touchable'
 
 /** The current profile's avatar in a screen header. Without `onPress` it is decorative. */
-export const ProfileButton = ({ profile, onPress, style }) => {
+export const ProfileButton = ({ profile, onPress }) => {
   const { t } = useTranslation()
   if (!profile) return null
 
   const avatar = <Avatar avatar={profile.avatar} size={42} />
-  if (!onPress) return <View style={[styles.frame, style]}>{avatar}</View>
+  if (!onPress) return <View style={styles.frame}>{avatar}</View>
 
   return (
-    <Touchable accessibilityLabel={t('common.switchReader')} onPress={onPress} style={[styles.frame, style]}>
+    <Touchable accessibilityLabel={t('common.switchReader')} onPress={onPress} style={styles.frame}>
       {avatar}
     </Touchable>
   )

@@ -8,7 +8,7 @@ const MAX_LARGE_DOT_COUNT = 5
 const MAX_DOT_COUNT_WITH_LABEL = 8
 
 /** Position in a story or quiz. `index` is zero-based. The dots shrink to fit a narrow header. */
-export const ProgressDots = ({ count, index, color = colors.dark, style }) => {
+export const ProgressDots = ({ count, index, color = colors.dark }) => {
   const { t } = useTranslation()
   const { width } = useWindowDimensions()
   const position = t('common.position', { current: index + 1, total: count })
@@ -24,7 +24,7 @@ export const ProgressDots = ({ count, index, color = colors.dark, style }) => {
       aria-valuemin={1}
       aria-valuemax={count}
       aria-valuenow={index + 1}
-      style={[styles.pill, style]}
+      style={styles.pill}
     >
       <View style={[styles.dots, { gap }]}>
         {Array.from({ length: count }, (_, dotIndex) => (

@@ -14,10 +14,8 @@ const RAISED_INSET = 3
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle)
 
-/** A ring filled to `value` of `total`, or a green check mark if `isComplete`. `isRaised` puts it on a white disc. */
-export const ProgressRing = ({
-  value, total, color = colors.dark, size = 44, isComplete = false, isRaised = false, accessibilityLabel, style
-}) => {
+/** A decorative ring filled to `value` of `total`, or a green check mark if `isComplete`. `isRaised` puts it on a white disc. */
+export const ProgressRing = ({ value, total, color = colors.dark, size = 44, isComplete = false, isRaised = false, style }) => {
   const fraction = isComplete ? 1 : Math.min(value / total, 1)
   const label = `${value}/${total}`
   const center = size / 2
@@ -32,11 +30,7 @@ export const ProgressRing = ({
   const arcProps = useAnimatedProps(() => ({ strokeDashoffset: circumference * (1 - filledFraction.get()) }))
 
   return (
-    <View
-      accessible={Boolean(accessibilityLabel)}
-      aria-label={accessibilityLabel}
-      style={[styles.ring, { width: size, height: size }, isRaised && styles.raised, style]}
-    >
+    <View aria-hidden style={[styles.ring, { width: size, height: size }, isRaised && styles.raised, style]}>
       <Svg width={size} height={size} style={styles.arc}>
         <Circle {...circleProps} stroke={colors.divider} />
         {fraction > 0 && (

@@ -4,8 +4,8 @@ import { colors } from '../constants/colors'
 import { Sprite } from './Sprite'
 
 /** One or three avatars behind an open book, 300 by 210 points. The first of `avatars` is in the middle. */
-export const ReadingAvatars = ({ avatars: [centerAvatar, leftAvatar, rightAvatar], style }) => (
-  <View style={[styles.frame, style]}>
+export const ReadingAvatars = ({ avatars: [centerAvatar, leftAvatar, rightAvatar] }) => (
+  <View style={styles.frame}>
     {leftAvatar && <Sprite name={leftAvatar} size={88} style={styles.left} />}
     {rightAvatar && <Sprite name={rightAvatar} size={88} style={styles.right} />}
     <Sprite name={centerAvatar} size={128} style={styles.center} />

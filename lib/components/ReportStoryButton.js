@@ -6,7 +6,7 @@ import { ConfirmationSheet } from './ConfirmationSheet'
 import { IconButton } from './IconButton'
 
 /** The flag button. After a confirmation it hides `story` from the reader and lists it for the adult. */
-export const ReportStoryButton = ({ story, onReported, variant = 'plain', style }) => {
+export const ReportStoryButton = ({ story, onReported, style }) => {
   const { t } = useTranslation()
   const { reportStory } = useStoryWrites()
   const [isConfirming, setIsConfirming] = useState(false)
@@ -22,7 +22,7 @@ export const ReportStoryButton = ({ story, onReported, variant = 'plain', style 
       <IconButton
         icon='flag'
         label={t('reportStory.open')}
-        variant={variant}
+        variant='plain'
         color={colors.textSecondary}
         style={style}
         onPress={() => setIsConfirming(true)}

@@ -28,9 +28,7 @@ const crops = {
  *
  * @param {'full'|'card'|'banner'} props.crop
  */
-export const Scene = ({
-  theme, avatar, avatars, spriteId, spriteScale = 1, height, crop = 'full', hasStaticSprites = crop !== 'banner', testID, children, style
-}) => {
+export const Scene = ({ theme, avatar, avatars, spriteId, height, crop = 'full', hasStaticSprites = crop !== 'banner', children }) => {
   const [width, setWidth] = useState(BACKGROUND.width)
   const { groundDepth, minHeight, heroLeft, spriteRight } = crops[crop]
   const { skyColor, hasOpenSky, staticSprites } = themes[theme]
@@ -46,7 +44,7 @@ export const Scene = ({
   const handleLayout = event => setWidth(event.nativeEvent.layout.width || width)
 
   return (
-    <View testID={testID} onLayout={handleLayout} style={[styles.scene, { height, backgroundColor: skyColor }, style]}>
+    <View onLayout={handleLayout} style={[styles.scene, { height, backgroundColor: skyColor }]}>
       <View style={[styles.layer, { left: (width - BACKGROUND.width * backgroundScale) / 2, bottom: backgroundBottom }]}>
         <VectorImage xml={backgrounds[theme]} width={BACKGROUND.width * backgroundScale} height={BACKGROUND.height * backgroundScale} />
         {hasStaticSprites && staticSprites.map(({ name, x, y, size }) => (
@@ -56,7 +54,7 @@ export const Scene = ({
       {spriteId && (
         <StandingSprite
           name={spriteId}
-          size={SPRITE_SIZE * spriteScale * scale}
+          size={SPRITE_SIZE * scale}
           style={[styles.layer, { right: margin + spriteRight * scale, bottom: groundOffset }]}
         />
       )}

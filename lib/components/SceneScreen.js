@@ -20,7 +20,7 @@ const SHEET_OVERLAP = 28
  */
 export const SceneScreen = ({
   scene, sceneHeight = 310, header, footer, children,
-  statusBarStyle = 'dark', backgroundColor = colors.background, contentStyle, scrollRef
+  statusBarStyle = 'dark', backgroundColor = colors.background, contentStyle
 }) => {
   const insets = useSafeAreaInsets()
   const { height: windowHeight } = useWindowDimensions()
@@ -34,7 +34,6 @@ export const SceneScreen = ({
       <StatusBar style={isSceneHidden ? 'dark' : statusBarStyle} />
       <View style={[styles.header, { paddingTop: topInset }, isSceneHidden && { backgroundColor, ...shadow }]}>{header}</View>
       <ContentScrollView
-        ref={scrollRef}
         hasFooter={Boolean(footer)}
         bounces={false}
         scrollEventThrottle={16}

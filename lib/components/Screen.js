@@ -11,7 +11,7 @@ import { ContentScrollView } from './ContentScrollView'
  */
 export const Screen = ({
   header, footer, backdrop, children, isScrollable = true, isPadded = true,
-  backgroundColor = colors.background, statusBarStyle = 'dark', contentStyle, scrollRef, scrollProps, style
+  backgroundColor = colors.background, contentStyle, scrollRef, scrollProps, style
 }) => {
   const insets = useSafeAreaInsets()
   const bottomInset = footer ? 0 : insets.bottom
@@ -20,7 +20,7 @@ export const Screen = ({
   // Android is edge-to-edge and does not resize for the keyboard, so both platforms need padding.
   return (
     <KeyboardAvoidingView behavior='padding' style={[styles.fill, { backgroundColor }, style]}>
-      <StatusBar style={statusBarStyle} />
+      <StatusBar style='dark' />
       {backdrop}
       <View style={[styles.header, { paddingTop: Math.max(insets.top, spacing.sm) }]}>{header}</View>
       {isScrollable

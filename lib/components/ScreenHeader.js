@@ -9,13 +9,13 @@ const titleProps = { numberOfLines: 2, maxFontSizeMultiplier: 1.4 }
 const LONG_TITLE_LENGTH = 16
 
 /** The top row of a screen: a back or close button (or `left`), a `title` or `children`, and `right`. */
-export const ScreenHeader = ({ onBack, onClose, title, isSpoken = false, speakerColor, left, right, children, style }) => {
+export const ScreenHeader = ({ onBack, onClose, title, isSpoken = false, speakerColor, left, right, children }) => {
   const { t } = useTranslation()
   const isCompact = useWindowDimensions().width < layout.compactWidth
   const spokenVariant = isCompact || title?.length > LONG_TITLE_LENGTH ? 'heading' : 'title'
 
   return (
-    <View style={[styles.header, style]}>
+    <View style={styles.header}>
       <View style={styles.side}>
         {onBack && <IconButton icon='arrow-left' label={t('common.back')} onPress={onBack} />}
         {onClose && <IconButton icon='xmark' label={t('common.close')} onPress={onClose} />}
@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
   side: { minWidth: layout.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   right: { justifyContent: 'flex-end' },
   center: { flex: 1, alignItems: 'center' },
-  spokenTitle: { maxWidth: '100%' }
+  spokenTitle: { maxWidth: '100%', paddingLeft: 6 }
 })

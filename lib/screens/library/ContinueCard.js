@@ -11,12 +11,13 @@ import { themes } from '../../constants/themes'
 import { useTileWidth } from '../../hooks/useTileWidth'
 
 const SCENE_ASPECT_RATIO = 350 / 190
+const MAX_SCENE_HEIGHT_RATIO = 0.25
 const RING_SIZE = 54
 
 /** The unfinished story that was read last, with the scene of its current node. */
 export const ContinueCard = ({ story, avatar, onPress }) => {
   const { t } = useTranslation()
-  const sceneHeight = Math.min(useTileWidth(1, 0) / SCENE_ASPECT_RATIO, useWindowDimensions().height * 0.25)
+  const sceneHeight = Math.min(useTileWidth(1, 0) / SCENE_ASPECT_RATIO, useWindowDimensions().height * MAX_SCENE_HEIGHT_RATIO)
   const { accent } = themes[story.theme]
   const position = { current: story.currentNodeIndex + 1, total: story.lengthNodes }
   const hasFailed = story.status === 'failed'
@@ -27,9 +28,7 @@ export const ContinueCard = ({ story, avatar, onPress }) => {
         <Scene crop='card' theme={story.theme} avatar={avatar} spriteId={story.currentSpriteId} height={sceneHeight} />
       </Pressable>
       <View style={styles.body}>
-        <View aria-hidden style={styles.ring}>
-          <ProgressRing isRaised value={position.current} total={position.total} color={accent} size={RING_SIZE} />
-        </View>
+        <ProgressRing isRaised value={position.current} total={position.total} color={accent} size={RING_SIZE} style={styles.ring} />
         <View style={styles.titleRow}>
           <SpeakerButton text={story.title} language={story.language} color={accent} style={styles.speaker} />
           <View style={styles.titles}>
