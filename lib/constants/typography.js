@@ -22,7 +22,7 @@ export const typography = {
 }
 
 /** Limits of the system font scale. Text that starts large grows less, so that a word still fits a phone's line. */
-export const maxFontScales = { display: 1.4, title: 1.5, heading: 1.6, body: 2, control: 1.5, readerText: 1.5 }
+export const maxFontScales = { display: 1.4, title: 1.5, heading: 1.6, label: 1.8, body: 2, choice: 1.5, control: 1.5, readerText: 1.5 }
 
 const readerFonts = {
   standard: {

@@ -9,6 +9,8 @@ import { radii, shadow, spacing } from '../../constants/layout'
 
 const AVATAR_WIDTH_RATIO = 0.65
 const MAX_TITLE_NAME_LENGTH = 9
+// Beyond this, a word no longer fits a tile.
+const MAX_FONT_SCALE = 1.35
 
 export const ProfileTile = ({ profile, width, onPress }) => {
   const { t } = useTranslation()
@@ -22,8 +24,10 @@ export const ProfileTile = ({ profile, width, onPress }) => {
     >
       <Avatar avatar={profile.avatar} size={width * AVATAR_WIDTH_RATIO} />
       <View style={styles.labels}>
-        <Text variant={profile.name.length > MAX_TITLE_NAME_LENGTH ? 'label' : 'title'} align='center'>{profile.name}</Text>
-        <Text variant='caption' color={colors.textSecondary} align='center'>{stories}</Text>
+        <Text variant={profile.name.length > MAX_TITLE_NAME_LENGTH ? 'label' : 'title'} maxFontSizeMultiplier={MAX_FONT_SCALE} align='center'>
+          {profile.name}
+        </Text>
+        <Text variant='caption' maxFontSizeMultiplier={MAX_FONT_SCALE} color={colors.textSecondary} align='center'>{stories}</Text>
       </View>
     </Touchable>
   )
@@ -44,8 +48,8 @@ export const AddProfileTile = ({ width, onPress }) => {
         <Icon name='plus' size={size * 0.26} color={colors.primaryIcon} />
       </View>
       <View style={styles.labels}>
-        <Text variant='heading' align='center'>{t('profilePicker.addReader')}</Text>
-        <Text variant='caption' color={colors.textSecondary} align='center'>
+        <Text variant='heading' maxFontSizeMultiplier={MAX_FONT_SCALE} align='center'>{t('profilePicker.addReader')}</Text>
+        <Text variant='caption' maxFontSizeMultiplier={MAX_FONT_SCALE} color={colors.textSecondary} align='center'>
           <Icon name='lock' size={11} color={colors.textSecondary} /> {t('profilePicker.grownUpsOnly')}
         </Text>
       </View>

@@ -32,7 +32,7 @@ export const AnswerOption = ({ label, status, language, storyStyle, disabled, on
       <View style={[styles.mark, result && { backgroundColor: result.color, borderColor: result.color }]}>
         {result && <Icon name={result.icon} size={13} color={colors.textInverse} />}
       </View>
-      <Text color={result?.color} style={[storyStyle.choiceText, styles.label]}>{breakLigatures(label)}</Text>
+      <Text variant='choice' color={result?.color} style={[storyStyle.choiceText, styles.label]}>{breakLigatures(label)}</Text>
     </SpokenOption>
   )
 }

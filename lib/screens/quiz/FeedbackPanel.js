@@ -31,7 +31,7 @@ export const FeedbackPanel = ({ isCorrect, isLast, explanation, language, storyS
           <Sprite name={sprite} size={height < layout.compactHeight ? 32 : 44} />
         </View>
         <ScrollView persistentScrollbar style={[styles.explanation, { maxHeight: height * MAX_EXPLANATION_HEIGHT_RATIO }]}>
-          <Text accessibilityLanguage={language} style={storyStyle.explanationText}>{explanation}</Text>
+          <Text variant='choice' accessibilityLanguage={language} style={storyStyle.explanationText}>{explanation}</Text>
         </ScrollView>
       </View>
       <Button

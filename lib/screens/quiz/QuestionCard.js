@@ -20,6 +20,7 @@ export const QuestionCard = ({ story, avatar, spriteId, prompt, storyStyle }) =>
       <View style={styles.row}>
         <SpeakerButton text={prompt} language={story.language} color={storyStyle.accent} style={styles.speaker} />
         <Text
+          variant='choice'
           role='heading'
           accessibilityLanguage={story.language}
           style={[storyStyle.choiceText, styles.prompt, { fontSize: fontSize + 2, lineHeight: lineHeight + 4 }]}

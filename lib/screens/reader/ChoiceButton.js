@@ -39,7 +39,7 @@ export const ChoiceButton = ({ choice, index, language, storyStyle, isCompact, i
             backgroundColor={isSelected ? accent : container}
           />}
       <View style={styles.label}>
-        <Text color={isAvailable || isSelected ? colors.textPrimary : colors.textSecondary} style={storyStyle.choiceText}>
+        <Text variant='choice' color={isAvailable || isSelected ? colors.textPrimary : colors.textSecondary} style={storyStyle.choiceText}>
           {breakLigatures(choice.label)}
         </Text>
         {choice.wasChosenBefore && (

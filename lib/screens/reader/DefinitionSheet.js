@@ -44,7 +44,9 @@ const Definition = ({ word, language, storyStyle, onClose }) => {
       </View>
       <View style={styles.row}>
         <Sprite name='star' size={24} />
-        <Text variant='caption' color={colors.textSecondary} style={styles.fill}>{storyCountText}</Text>
+        <Text variant='caption' color={colors.textSecondary} maxFontSizeMultiplier={maxFontScales.control} style={styles.fill}>
+          {storyCountText}
+        </Text>
         <ProgressRing
           value={Math.min(word.timesSeen, MASTERY_STORY_COUNT)}
           total={MASTERY_STORY_COUNT}

@@ -12,7 +12,7 @@ const MemoizedScene = memo(Scene)
 /** The scene with the page below it, under a header that turns solid once the scene has scrolled away. */
 export const ReaderLayout = ({ theme, avatar, spriteId, storyStyle, geometry, scroll, header, footer, onActivity, children }) => {
   const { contentRef, scrollViewProps, isPastScene } = scroll
-  const groundStyle = { backgroundColor: storyStyle.background }
+  const backgroundStyle = { backgroundColor: storyStyle.background }
 
   const handleTouchCapture = () => {
     onActivity()
@@ -20,9 +20,9 @@ export const ReaderLayout = ({ theme, avatar, spriteId, storyStyle, geometry, sc
   }
 
   return (
-    <View style={[styles.fill, groundStyle]}>
+    <View style={[styles.fill, backgroundStyle]}>
       <StatusBar style={isPastScene ? 'dark' : themes[theme].statusBarStyle} />
-      <View style={[styles.header, { paddingTop: geometry.topInset }, isPastScene && [styles.solidHeader, groundStyle]]}>
+      <View style={[styles.header, { paddingTop: geometry.topInset }, isPastScene && [styles.solidHeader, backgroundStyle]]}>
         {header}
       </View>
       <View style={styles.fill} onStartShouldSetResponderCapture={handleTouchCapture}>

@@ -26,19 +26,18 @@ export const Word = memo(function Word ({ ref, word, isHighlighted, storyStyle, 
   const letters = stripPunctuation(word.text)
   const [prefix, suffix] = word.text.split(letters)
   const color = isHighlighted ? colors.textPrimary : storyStyle.accent
-  const { fontSize, lineHeight } = storyStyle.text
   return (
     <Pressable
       ref={ref}
       accessible={false}
-      hitSlop={Math.max(0, (layout.touchTarget - lineHeight) / 2)}
+      hitSlop={Math.max(0, (layout.touchTarget - storyStyle.scaledLineHeight) / 2)}
       style={[styles.practiceWord, boxStyle]}
       onPress={() => onPress(word)}
     >
       {prefix !== '' && <Text {...TEXT_PROPS} style={storyStyle.text}>{prefix}</Text>}
       <View style={styles.letters}>
         <Text {...TEXT_PROPS} style={[storyStyle.text, { color, fontFamily: storyStyle.boldFontFamily }]}>{breakLigatures(letters)}</Text>
-        <View style={[styles.underline, { backgroundColor: color, bottom: (lineHeight - fontSize) / 2 - 5 }]} />
+        <View style={[styles.underline, { backgroundColor: color, bottom: storyStyle.underlineBottom }]} />
       </View>
       {suffix !== '' && <Text {...TEXT_PROPS} style={storyStyle.text}>{suffix}</Text>}
     </Pressable>

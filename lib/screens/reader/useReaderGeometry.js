@@ -20,11 +20,11 @@ const estimatePassageHeight = (lineHeight, windowWidth) => {
  * `isPassageAlone`, no choices follow the text, and the scene takes the height that the longest passage leaves.
  */
 export const useReaderGeometry = (storyStyle, isPassageAlone) => {
-  const { width, height, fontScale } = useWindowDimensions()
+  const { width, height } = useWindowDimensions()
   const insets = useSafeAreaInsets()
   const topInset = Math.max(insets.top, spacing.sm)
   const minCardTop = topInset + Math.max(MIN_SCENE_HEIGHT, height * SCENE_HEIGHT_RATIO)
-  const freeHeight = height - insets.bottom - HEIGHT_AROUND_PASSAGE - estimatePassageHeight(storyStyle.text.lineHeight * fontScale, width)
+  const freeHeight = height - insets.bottom - HEIGHT_AROUND_PASSAGE - estimatePassageHeight(storyStyle.scaledLineHeight, width)
   const preferredCardTop = isPassageAlone ? Math.min(freeHeight, topInset + height * MAX_SCENE_HEIGHT_RATIO) : 0
 
   return {

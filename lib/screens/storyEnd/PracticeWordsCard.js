@@ -23,7 +23,7 @@ export const PracticeWordsCard = ({ words, language, storyStyle }) => {
             style={[styles.word, { backgroundColor: storyStyle.container }]}
             onPress={() => speak(word)}
           >
-            <Text color={storyStyle.accent} style={storyStyle.choiceText}>{word}</Text>
+            <Text variant='choice' color={storyStyle.accent} style={storyStyle.choiceText}>{word}</Text>
           </Touchable>
         ))}
       </View>
