@@ -99,7 +99,7 @@ export const RecoveryForm = ({ email, onPass, onBack }) => {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md },
+  content: { maxWidth: 440, gap: spacing.md },
   notice: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   noticeText: { flex: 1 }
 })

@@ -67,6 +67,18 @@ test('a story opens its read-only path', async () => {
   expect(navigation.getCurrentRoute()).toMatchObject({ name: 'StoryPath', params: { profileId: profile.id, storyId: story.id, isReadOnly: true } })
 })
 
+test('lists ten more stories at a time, across pages', async () => {
+  const stories = Array.from({ length: 21 }, () => buildStorySummary({ profileId: profile.id }))
+  const listStories = ({ query }) => {
+    if (query.scope === 'reported') return { items: [], nextCursor: null }
+    return query.cursor ? { items: stories.slice(12), nextCursor: null } : { items: stories.slice(0, 12), nextCursor: 'next' }
+  }
+  await renderProgress({ routes: { 'GET /profiles/:id/stories': listStories } })
+  expect(await screen.findAllByText('The Lost Comet')).toHaveLength(10)
+  await press('Show more')
+  await waitFor(() => expect(screen.getAllByText('The Lost Comet')).toHaveLength(20))
+})
+
 test('a reported story can be restored', async () => {
   const stories = { reported: [{ ...story, reportedAt: '2027-01-10T09:00:00Z' }] }
   await renderProgress({ stories, routes: { 'DELETE /stories/:id/report': () => { Object.assign(stories, { reported: [], library: [story] }) } } })

@@ -6,7 +6,6 @@ import { SectionHeading } from '../../components/SectionHeading'
 import { Text } from '../../components/Text'
 import { colors } from '../../constants/colors'
 import { spacing } from '../../constants/layout'
-import { FieldRow } from './FieldRow'
 import { FontFields } from './FontFields'
 import { LanguageField } from './LanguageField'
 import { LevelPicker } from './LevelPicker'
@@ -48,10 +47,8 @@ export const SettingsCards = ({ profileDefaults, isNew = false }) => {
       </Card>
       <Card style={styles.card}>
         <SectionHeading title={t('profileForm.storiesHeading')} />
-        <FieldRow>
-          <LanguageField fields={fields} onChange={changeFields} needsLevelConfirmation={!isNew} />
-          <NameField name='heroName' label={t('profileForm.heroName')} placeholder={fields.name} />
-        </FieldRow>
+        <LanguageField fields={fields} onChange={changeFields} needsLevelConfirmation={!isNew} />
+        <NameField name='heroName' label={t('profileForm.heroName')} placeholder={fields.name} />
         <SegmentedControl
           label={t('profileForm.heroPronoun')}
           isLabelVisible

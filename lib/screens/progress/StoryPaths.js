@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStories } from '../../api'
 import { Card } from '../../components/Card'
@@ -8,10 +9,21 @@ import { tints } from '../../constants/colors'
 import { ShowMoreButton } from './ShowMoreButton'
 import { StoryRow } from './StoryRow'
 
+const ROW_COUNT_STEP = 10
+
+/** The profile's stories, ten more at a time, since the rows are not virtualized and the cache can hold hundreds. */
 export const StoryPaths = ({ profile }) => {
   const { t } = useTranslation()
   const storiesQuery = useStories(profile.id)
-  const stories = storiesQuery.data?.filter(({ nodeCount }) => nodeCount > 0)
+  const [maxRowCount, setMaxRowCount] = useState(ROW_COUNT_STEP)
+  const loadedStories = storiesQuery.data?.filter(({ nodeCount }) => nodeCount > 0) ?? []
+  const stories = loadedStories.slice(0, maxRowCount)
+
+  const showMore = () => {
+    const nextRowCount = stories.length + ROW_COUNT_STEP
+    setMaxRowCount(nextRowCount)
+    if (loadedStories.length < nextRowCount && storiesQuery.hasNextPage) storiesQuery.fetchNextPage()
+  }
 
   return (
     <>
@@ -26,7 +38,7 @@ export const StoryPaths = ({ profile }) => {
           </Card>
         )}
       </QueryBoundary>
-      <ShowMoreButton query={storiesQuery} />
+      <ShowMoreButton query={storiesQuery} hasMore={loadedStories.length > stories.length || storiesQuery.hasNextPage} onPress={showMore} />
     </>
   )
 }
