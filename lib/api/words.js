@@ -3,7 +3,8 @@ import { useSessionContext } from '../session/SessionContext'
 import { invalidateKeys, updateQueryData } from './queryClient'
 import { queryKeys } from './queryKeys'
 
-const prependWords = (words, added) => [...added, ...words.filter(word => !added.some(({ id }) => id === word.id))]
+/** As on the server, the word that was added last comes first. */
+const prependWords = (words, added) => [...added].reverse().concat(words.filter(word => !added.some(({ id }) => id === word.id)))
 
 export function useWords (profileId) {
   const { api } = useSessionContext()
