@@ -8,7 +8,9 @@ import { ContentScrollView } from './ContentScrollView'
 
 const REFERENCE_WINDOW_HEIGHT = 844
 const MIN_SCENE_HEIGHT = 180
-const MIN_HEIGHT_BELOW_HEADER = 130
+// The hero must fit between the header and the sheet. On a phone it grows with the window's width.
+const HERO_HEIGHT_RATIO = 0.42
+const MAX_HERO_HEIGHT = 180
 const SCENE_GROWTH_RATIO = 0.85
 const SHEET_OVERLAP = 28
 
@@ -23,11 +25,12 @@ export const SceneScreen = ({
   statusBarStyle = 'dark', backgroundColor = colors.background, contentStyle
 }) => {
   const insets = useSafeAreaInsets()
-  const { height: windowHeight } = useWindowDimensions()
+  const { width: windowWidth, height: windowHeight } = useWindowDimensions()
   const [isSceneHidden, setIsSceneHidden] = useState(false)
   const topInset = Math.max(insets.top, spacing.sm)
   const headerBottom = topInset + (header ? layout.headerHeight : 0)
-  const visibleHeight = Math.max(calculateSceneHeight(sceneHeight, windowHeight), headerBottom + MIN_HEIGHT_BELOW_HEADER)
+  const heroHeight = Math.min(Math.round(windowWidth * HERO_HEIGHT_RATIO), MAX_HERO_HEIGHT)
+  const visibleHeight = Math.max(calculateSceneHeight(sceneHeight, windowHeight), headerBottom + heroHeight)
 
   return (
     <KeyboardAvoidingView behavior='padding' style={[styles.screen, { backgroundColor }]}>

@@ -16,8 +16,13 @@ import { PracticeWordsCard } from './PracticeWordsCard'
 import { StoryEndActions } from './StoryEndActions'
 import { Trophy } from './Trophy'
 
-const SCENE_HEIGHT = 336
-const SCENE_HEIGHT_WITHOUT_PRACTICE_WORDS = 460
+const PRACTICE_WORDS_PER_ROW = 3
+
+/** The scene takes the height that the practice words leave. */
+const getSceneHeight = practiceWordCount => {
+  if (practiceWordCount === 0) return 460
+  return practiceWordCount > PRACTICE_WORDS_PER_ROW ? 270 : 324
+}
 
 export const StoryEndScreen = ({ route }) => (
   <StoryBoundary {...route.params}>
@@ -30,7 +35,7 @@ const StoryEnd = ({ story, profile }) => {
   const storyStyle = useStoryStyle(story, profile)
   const isCompact = useWindowDimensions().height < layout.compactHeight
   const figures = calculateStoryFigures(story)
-  const hasPracticeWords = figures.practiceWords.length > 0
+  const { practiceWords } = figures
 
   const renderScene = ({ height }) => (
     <Scene theme={story.theme} avatar={profile.avatar} hasStaticSprites={false} height={height}>
@@ -42,7 +47,7 @@ const StoryEnd = ({ story, profile }) => {
   return (
     <SceneScreen
       scene={renderScene}
-      sceneHeight={hasPracticeWords ? SCENE_HEIGHT : SCENE_HEIGHT_WITHOUT_PRACTICE_WORDS}
+      sceneHeight={getSceneHeight(practiceWords.length)}
       statusBarStyle={themes[story.theme].statusBarStyle}
       backgroundColor={storyStyle.background}
       contentStyle={styles.content}
@@ -55,7 +60,7 @@ const StoryEnd = ({ story, profile }) => {
     >
       <SpokenHeading isCentered variant={isCompact ? 'title' : 'display'} text={t('storyEnd.title', { name: profile.name })} speakerColor={storyStyle.accent} />
       <FiguresCard figures={figures} backgroundColor={storyStyle.surface} />
-      {hasPracticeWords && <PracticeWordsCard words={figures.practiceWords} language={story.language} storyStyle={storyStyle} />}
+      {practiceWords.length > 0 && <PracticeWordsCard words={practiceWords} language={story.language} storyStyle={storyStyle} />}
     </SceneScreen>
   )
 }
