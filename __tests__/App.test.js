@@ -16,6 +16,9 @@ const LIBRARY_ROUTES = {
   'GET /stories/:id': story
 }
 
+// With real timers, the Library's list updates outside `act`.
+jest.useFakeTimers()
+
 const expectHeading = async name => expect(await screen.findByRole('heading', { name })).toBeOnTheScreen()
 
 async function signIn (routes) {
