@@ -19,10 +19,8 @@ function getErrorCode (status, body) {
  * @returns {Record<'get' | 'post' | 'put' | 'patch' | 'delete', SendRequest>}
  */
 export function createApiClient ({ apiUrl, fetch, token, onUnauthorized }) {
-  // The system's HTTP cache is on disk, where names and stories would survive sign-out.
-  const headers = { 'Cache-Control': 'no-store', ...(token && { Authorization: `Bearer ${token}` }) }
   /** @type {import('openapi-fetch').Client<Paths>} */
-  const client = createClient({ baseUrl: apiUrl, fetch, headers })
+  const client = createClient({ baseUrl: apiUrl, fetch, headers: token ? { Authorization: `Bearer ${token}` } : {} })
 
   const createMethod = method => async (route, { path, query, body } = {}) => {
     const controller = new AbortController()

@@ -10,6 +10,7 @@ from storytrail.account_deletion.router import router as account_deletion_router
 from storytrail.accounts.router import router as accounts_router
 from storytrail.auth.router import router as auth_router
 from storytrail.completion.router import router as completion_router
+from storytrail.core.cache_control import NoStoreMiddleware
 from storytrail.core.database import Database
 from storytrail.core.error_handlers import add_error_handlers
 from storytrail.core.logging import RequestLogMiddleware
@@ -61,6 +62,7 @@ def create_api() -> FastAPI:
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
         generate_unique_id_function=lambda route: route.name,
     )
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLogMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:

@@ -70,3 +70,7 @@ async def test_response_has_the_request_id_of_its_log_line(client, read_logs):
     response = await client.get("/profiles")
 
     assert json.loads(read_logs())["request_id"] == response.headers["x-request-id"]
+
+
+async def test_response_forbids_caching(client):
+    assert (await client.get("/profiles")).headers["cache-control"] == "no-store"
