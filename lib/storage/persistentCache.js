@@ -1,7 +1,7 @@
 import { isStoryKey, queryKeys } from '../api/queryKeys'
 import { removeFromAllAccounts } from './accountStorage'
 
-/** Increase when a cached response changes shape. Entries of other versions are discarded at launch. */
+/** When a cached response changes shape, increase this and migrate older entries. Unknown versions are discarded. */
 const CACHE_VERSION = 1
 const PREFIX = 'cache/'
 /** In JSON characters: about half of Android's 6 MB store, which the outbox shares. */
