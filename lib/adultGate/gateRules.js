@@ -2,7 +2,7 @@ export const YEAR_LENGTH = 4
 const MIN_ADULT_AGE = 18
 const MAX_ADULT_AGE = 100
 const MAX_FAILURE_COUNT = 3
-export const LOCK_DURATION_MS = 60_000
+const LOCK_DURATION_MS = 60_000
 
 export const INITIAL_ATTEMPTS = { failureCount: 0, lockedUntil: 0 }
 

@@ -22,7 +22,7 @@ function parseEvent (text) {
 
 /**
  * Keeps a socket to `WS /events` open and returns a function that closes it. Events only name stale queries,
- * so the app loses nothing but promptness without them.
+ * so without them data is only refreshed later.
  *
  * @param {object} options
  * @param {(staleKeys: unknown[][]) => void} options.onChange

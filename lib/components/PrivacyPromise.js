@@ -4,7 +4,7 @@ import { spacing } from '../constants/layout'
 import { Icon } from './Icon'
 import { Text } from './Text'
 
-/** A line of reassurance after a green shield. */
+/** A privacy statement after a green shield icon. */
 export const PrivacyPromise = ({ text, style }) => (
   <View style={[styles.row, style]}>
     <Icon name='shield-halved' size={15} color={colors.success} />

@@ -19,7 +19,7 @@ export const UnsavedChangesGuard = ({ hasChanges }) => {
     setPendingAction(data.action)
   })
 
-  // A save that completes answers the question.
+  // A save that completes during the confirmation lets the pending navigation proceed.
   useEffect(() => {
     if (pendingAction && !hasChanges) navigation.dispatch(pendingAction)
   }, [hasChanges, navigation, pendingAction])

@@ -1,4 +1,4 @@
-"""Gets the dev database ready and says how to sign in: `python -m dev.prepare`."""
+"""Creates, migrates and seeds the dev database, and prints the sign-in: `python -m dev.prepare`."""
 
 import asyncio
 import contextlib

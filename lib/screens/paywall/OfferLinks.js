@@ -18,7 +18,7 @@ export function LegalLinks () {
   )
 }
 
-/** The ways out for an adult who has just signed in and does not want a plan. */
+/** The account actions for an adult who has just signed in and buys no plan. */
 export function AccountLinks () {
   const { t } = useTranslation()
   const [openSheet, setOpenSheet] = useState(null)

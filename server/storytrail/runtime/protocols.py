@@ -1,4 +1,4 @@
-"""The interfaces through which services reach the world outside the database."""
+"""The interfaces through which services use the clock, the job queue and the event bus."""
 
 from collections.abc import AsyncIterator
 from contextlib import AbstractAsyncContextManager
