@@ -20,7 +20,7 @@ function createService ({ routes, store, entitlement = buildEmptyEntitlement() }
   return { server, billingStore, openUrl, service: createSubscriptionService({ api, accountId: ACCOUNT_ID, billingStore, openUrl }) }
 }
 
-const ownPurchases = (...purchases) => ({ getPurchases: async () => purchases })
+const stubPurchases = (...purchases) => ({ getPurchases: async () => purchases })
 
 beforeEach(() => jest.useFakeTimers())
 afterEach(() => jest.useRealTimers())
@@ -104,7 +104,7 @@ describe('purchase', () => {
   test('an upgrade replaces the Individual purchase and waits for the Family plan', async () => {
     const owned = buildStorePurchase({ productId: 'storytrail.individual.monthly', purchaseToken: 'old' })
     const { service, billingStore } = createService({
-      entitlement: buildEntitlement({ plan: 'individual' }), store: ownPurchases(owned), routes: { 'POST /purchases': undefined }
+      entitlement: buildEntitlement({ plan: 'individual' }), store: stubPurchases(owned), routes: { 'POST /purchases': undefined }
     })
     const result = service.purchase('family')
     await jest.advanceTimersByTimeAsync(30_000)
@@ -114,7 +114,7 @@ describe('purchase', () => {
   })
 
   test('delivers a plan that is already paid for instead of selling it again', async () => {
-    const { service, billingStore } = createService({ store: ownPurchases(buildStorePurchase()) })
+    const { service, billingStore } = createService({ store: stubPurchases(buildStorePurchase()) })
 
     expect(await service.purchase('individual')).toMatchObject({ outcome: 'entitled' })
     expect(billingStore.purchase).not.toHaveBeenCalled()
@@ -122,7 +122,7 @@ describe('purchase', () => {
 
   test("does not replace another account's subscription", async () => {
     const { service, billingStore } = createService({
-      store: ownPurchases(buildStorePurchase()), routes: { 'POST /purchases': replyError(409, 'purchase_of_other_account') }
+      store: stubPurchases(buildStorePurchase()), routes: { 'POST /purchases': replyError(409, 'purchase_of_other_account') }
     })
 
     await expect(service.purchase('individual')).rejects.toMatchObject({ code: 'purchase_of_other_account' })
@@ -132,7 +132,7 @@ describe('purchase', () => {
 
 describe('restore', () => {
   test('synchronizes with the store and delivers its purchases', async () => {
-    const { service, billingStore } = createService({ store: ownPurchases(buildStorePurchase({ isFinished: true })) })
+    const { service, billingStore } = createService({ store: stubPurchases(buildStorePurchase({ isFinished: true })) })
 
     expect(await service.restore()).toEqual({ outcome: 'entitled', entitlement: TRIAL })
     expect(billingStore.sync).toHaveBeenCalledTimes(1)
@@ -143,14 +143,14 @@ describe('restore', () => {
   })
 
   test('rejects when the purchase belongs to another account', async () => {
-    const { service } = createService({ store: ownPurchases(buildStorePurchase()), routes: { 'POST /purchases': replyError(409, 'purchase_of_other_account') } })
+    const { service } = createService({ store: stubPurchases(buildStorePurchase()), routes: { 'POST /purchases': replyError(409, 'purchase_of_other_account') } })
     await expect(service.restore()).rejects.toMatchObject({ code: 'purchase_of_other_account' })
   })
 })
 
 test('deliverUnfinishedPurchases skips pending and finished purchases, and does not prompt', async () => {
   const { service, server, billingStore } = createService({
-    store: ownPurchases(buildStorePurchase({ isPending: true }), buildStorePurchase({ isFinished: true }), buildStorePurchase({ purchaseToken: 'interrupted' }))
+    store: stubPurchases(buildStorePurchase({ isPending: true }), buildStorePurchase({ isFinished: true }), buildStorePurchase({ purchaseToken: 'interrupted' }))
   })
 
   expect(await service.deliverUnfinishedPurchases()).toBe(1)

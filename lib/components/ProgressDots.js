@@ -5,7 +5,6 @@ import { layout, radii, shadow, spacing } from '../constants/layout'
 import { Text } from './Text'
 
 const MAX_LARGE_DOT_COUNT = 5
-const MAX_DOT_COUNT_WITH_LABEL = 8
 
 /** Position in a story or quiz. `index` is zero-based. The dots shrink to fit a narrow header. */
 export const ProgressDots = ({ count, index, color = colors.dark }) => {
@@ -14,7 +13,7 @@ export const ProgressDots = ({ count, index, color = colors.dark }) => {
   const position = t('common.position', { current: index + 1, total: count })
   const isCompact = width < layout.compactWidth
   const [size, gap] = count > MAX_LARGE_DOT_COUNT || isCompact ? [8, 4] : [12, 8]
-  const isLabelVisible = !isCompact || count <= MAX_DOT_COUNT_WITH_LABEL
+  const isLabelVisible = !isCompact || count <= MAX_LARGE_DOT_COUNT
 
   return (
     <View

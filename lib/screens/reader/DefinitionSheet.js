@@ -9,9 +9,8 @@ import { Sprite } from '../../components/Sprite'
 import { Text } from '../../components/Text'
 import { colors } from '../../constants/colors'
 import { spacing } from '../../constants/layout'
+import { MASTERY_STORY_COUNT } from '../../constants/practiceWords'
 import { maxFontScales } from '../../constants/typography'
-
-const MASTERY_STORY_COUNT = 5
 
 /** Shows the definition of a practice word. It is open while `word` is defined, and reports the height of its content. */
 export const DefinitionSheet = memo(function DefinitionSheet ({ word, language, storyStyle, onHeightChange, onClose }) {

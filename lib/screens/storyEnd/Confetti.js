@@ -7,7 +7,7 @@ import { durations } from '../../constants/motion'
 const PIECE_COUNT = 36
 // The figures fill a short scene; in a taller one the sky grows by this share of the extra height.
 const FIGURES_HEIGHT = 130
-const SKY_SHARE = 0.7
+const SKY_RATIO = 0.7
 const PIECE_COLORS = [colors.highlight, colors.primary, colors.textInverse, tints.pink, tints.green, tints.blue]
 
 // Multiples of irrational numbers spread evenly over 0..1 without forming a visible grid.
@@ -20,7 +20,7 @@ const PIECES = Array.from({ length: PIECE_COUNT }, (_, index) => ({
 
 /** Falls once and rests in the sky, above the figures. With reduced motion it starts at rest. */
 export const Confetti = ({ sceneHeight }) => {
-  const height = (sceneHeight - FIGURES_HEIGHT) * SKY_SHARE
+  const height = (sceneHeight - FIGURES_HEIGHT) * SKY_RATIO
   const progress = useSharedValue(0)
   useEffect(() => {
     progress.set(withTiming(1, { duration: durations.confetti, easing: Easing.out(Easing.cubic) }))

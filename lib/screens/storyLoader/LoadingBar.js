@@ -10,14 +10,14 @@ const STAR_SIZE = 38
 
 // The server reports no progress, so the bar slows toward its end over the request's timeout.
 const MAX_PERCENT = 94
-const FILL_DURATION = 30_000
+const FILL_DURATION_MS = 30_000
 
 export const LoadingBar = ({ label }) => {
   const percent = useSharedValue(8)
   const fillStyle = useAnimatedStyle(() => ({ width: `${percent.get()}%` }))
 
   useEffect(() => {
-    percent.set(withTiming(MAX_PERCENT, { duration: FILL_DURATION, easing: Easing.out(Easing.exp) }))
+    percent.set(withTiming(MAX_PERCENT, { duration: FILL_DURATION_MS, easing: Easing.out(Easing.exp) }))
   }, [percent])
 
   return (

@@ -7,10 +7,9 @@ import { Text } from '../../components/Text'
 import { Touchable } from '../../components/Touchable'
 import { colors } from '../../constants/colors'
 import { layout, spacing } from '../../constants/layout'
+import { MASTERY_STORY_COUNT } from '../../constants/practiceWords'
 import { themes } from '../../constants/themes'
 import { maxFontScales } from '../../constants/typography'
-
-const MASTERY_STORY_COUNT = 5
 
 export const WordRow = ({ word, profileLanguage, hasDivider, onEdit, onDelete }) => {
   const { t } = useTranslation()
