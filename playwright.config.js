@@ -32,7 +32,7 @@ const webServer = [
   },
   {
     // A development build, so that React's warnings fail a flow.
-    command: `expo export --dev -p web --output-dir dist/e2e dev && server/.venv/bin/python -m http.server ${APP_PORT} -b 127.0.0.1 -d dev/dist/e2e`,
+    command: `expo export --dev --no-minify -p web --output-dir dist/e2e dev && server/.venv/bin/python -m http.server ${APP_PORT} -b 127.0.0.1 -d dev/dist/e2e`,
     env: { EXPO_OFFLINE: '1', EXPO_PUBLIC_API_PORT: API_PORT },
     url: APP_URL,
     stderr: 'ignore',

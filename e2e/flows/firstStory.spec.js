@@ -37,9 +37,10 @@ test('a new family reads a whole story and finds it again on another device', as
   await app.getButton(t('library.newStory')).click()
   await page.getByRole('radio', { name: t('themes.jungle') }).click()
 
+  // The app requests the quiz as soon as the ending is on screen.
+  const quizResponse = page.waitForResponse(candidate => candidate.url().endsWith('/quiz') && candidate.request().method() === 'POST', { timeout: 0 })
   let node = await generateNode({ page, reading }, app.getButton(t('storySetup.submit')))
   for (const index of CHOICE_INDEXES) node = await generateNode({ page, reading }, reading.getChoice(node, index))
-  const quizResponse = page.waitForResponse(candidate => candidate.url().endsWith('/quiz') && candidate.request().method() === 'POST')
   await app.getButton(t('reader.startQuiz')).click()
   const response = await quizResponse
   await answerQuiz({ app, page, t }, (await response.json()).questions)
