@@ -2,6 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 import { LibraryScreen } from '../../../lib/screens/library/LibraryScreen'
 import { buildEntitlement, buildProfile, buildStorySummary, renderScreen, replyError } from '../../support'
 
+jest.useFakeTimers()
+
 const STORIES_ROUTE = 'GET /profiles/:id/stories'
 // For the window that the Jest preset reports: 750 points wide, at font scale 2.
 const COLUMN_COUNT = 3
